@@ -1,0 +1,4 @@
+export type Clock = {
+  /** Returns milliseconds since the Unix epoch. */
+  getTimestamp(): number;
+};
