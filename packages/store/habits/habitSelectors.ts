@@ -1,0 +1,16 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { sortByOrder } from "@ringlet/domain/records/ordering";
+import { selectItems } from "../items/itemSelectors";
+
+/** Every habit in the user's order, archived ones included. */
+export const selectHabits = createSelector([selectItems], (items) =>
+  sortByOrder(Object.values(items).filter((item) => item.kind === "habit")),
+);
+
+export const selectActiveHabits = createSelector([selectHabits], (habits) =>
+  habits.filter((habit) => !habit.archived),
+);
+
+export const selectArchivedHabits = createSelector([selectHabits], (habits) =>
+  habits.filter((habit) => habit.archived),
+);

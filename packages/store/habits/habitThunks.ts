@@ -1,0 +1,39 @@
+import { isSameSchedule } from "@ringlet/domain/habits/habitSchedule";
+import type { HabitDraft } from "@ringlet/domain/habits/habitSchema";
+import { getNextOrder } from "@ringlet/domain/records/ordering";
+import { selectItemOfKind } from "../items/itemSelectors";
+import { createItemIdentity, saveItems } from "../items/itemThunks";
+import type { AppThunk } from "../storeTypes";
+import { refreshToday } from "../today/todayThunks";
+import { selectActiveHabits, selectArchivedHabits, selectHabits } from "./habitSelectors";
+
+/** Returns the id of the new habit. */
+export function createHabit(draft: HabitDraft): AppThunk<string> {
+  return (dispatch, getState, services) => {
+    const identity = createItemIdentity(services);
+    const order = getNextOrder(selectHabits(getState()));
+    dispatch(saveItems([{ ...draft, ...identity, kind: "habit", order }]));
+    return identity.id;
+  };
+}
+
+export function updateHabit(habitId: string, draft: HabitDraft): AppThunk {
+  return (dispatch, getState) => {
+    const habit = selectItemOfKind(getState(), "habit", habitId);
+    if (!habit) return;
+    const scheduleStartDate = isSameSchedule(habit, draft)
+      ? habit.scheduleStartDate
+      : dispatch(refreshToday());
+    dispatch(saveItems([{ ...habit, ...draft, scheduleStartDate }]));
+  };
+}
+
+/** Both indexes refer to the active habits. Archived habits are ordered after them. */
+export function moveHabit(fromIndex: number, toIndex: number): AppThunk {
+  return (dispatch, getState) => {
+    const habits = [...selectActiveHabits(getState()), ...selectArchivedHabits(getState())];
+    const movedHabits = habits.splice(fromIndex, 1);
+    habits.splice(toIndex, 0, ...movedHabits);
+    dispatch(saveItems(habits.map((habit, order) => ({ ...habit, order }))));
+  };
+}

@@ -1,0 +1,11 @@
+import type { StateFromReducersMapObject } from "@reduxjs/toolkit";
+import { persistenceSlice } from "./persistence/persistenceSlice";
+import { todaySlice } from "./today/todaySlice";
+
+/** The slices that are not stored, and start anew at each launch. */
+export const transientReducers = {
+  persistence: persistenceSlice.reducer,
+  today: todaySlice.reducer,
+};
+
+export type TransientState = StateFromReducersMapObject<typeof transientReducers>;
