@@ -1,0 +1,50 @@
+import { getWeekdayIndex, type LocalDate } from "@ringlet/domain/dates/localDate";
+import { listPeriodDates } from "@ringlet/domain/dates/period";
+import { WEEKDAY_INDEXES } from "@ringlet/domain/dates/weekdays";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { AppText } from "../display/AppText";
+
+type MonthCalendarProps = { monthStartDate: LocalDate; renderDay(date: LocalDate): ReactNode };
+
+/** The grid of one month. Weeks start on Monday. */
+export function MonthCalendar({ monthStartDate, renderDay }: MonthCalendarProps) {
+  const { formatWeekday } = useFormatters();
+  const dates = listPeriodDates("month", monthStartDate);
+  const leadingCellCount = getWeekdayIndex(monthStartDate);
+  const weekCount = Math.ceil((leadingCellCount + dates.length) / 7);
+  const weekOffsets = Array.from(
+    { length: weekCount },
+    (_, weekIndex) => 7 * weekIndex - leadingCellCount,
+  );
+
+  return (
+    <View>
+      <View aria-hidden className="flex-row pb-1">
+        {WEEKDAY_INDEXES.map((weekdayIndex) => (
+          <AppText
+            key={weekdayIndex}
+            variant="micro"
+            tone="textSecondary"
+            className="flex-1 text-center"
+          >
+            {formatWeekday(weekdayIndex, "weekdayNarrow")}
+          </AppText>
+        ))}
+      </View>
+      {weekOffsets.map((weekOffset) => (
+        <View key={weekOffset} className="flex-row">
+          {WEEKDAY_INDEXES.map((weekdayIndex) => {
+            const date = dates[weekOffset + weekdayIndex];
+            return (
+              <View key={weekdayIndex} className="flex-1">
+                {date === undefined ? null : renderDay(date)}
+              </View>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}

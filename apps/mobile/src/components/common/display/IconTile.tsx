@@ -1,0 +1,20 @@
+import type { Hue } from "@ringlet/domain/appearance/appearanceSchema";
+import type { LucideIcon } from "lucide-react-native";
+import { View } from "react-native";
+import { useTheme } from "../../../theme/ThemeScope";
+import { Icon } from "./Icon";
+
+type IconTileProps = { icon: LucideIcon; hue: Hue; size?: number };
+
+export function IconTile({ icon, hue, size = 44 }: IconTileProps) {
+  const { hues } = useTheme();
+
+  return (
+    <View
+      className="items-center justify-center rounded-tile"
+      style={{ width: size, height: size, backgroundColor: hues[hue].tint }}
+    >
+      <Icon icon={icon} hue={hue} size={size / 2} />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { createContext, type ReactNode } from "react";
+import { View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+import { type AnimatedRef, useAnimatedRef } from "react-native-reanimated";
+import { CONTENT_PADDING } from "./contentPadding";
+
+/** The distance kept between the caret and the keyboard: a footer and a field's error text. */
+const CARET_CLEARANCE = 132;
+
+/** Lets a `SortableList` scroll the page while a row is dragged. */
+export const ScrollRefContext = createContext<AnimatedRef<KeyboardAwareScrollViewRef> | undefined>(
+  undefined,
+);
+
+/** The scrolling body of a `Screen`. It spaces its children and keeps a focused field visible. */
+export function ScrollContent({ children }: { children: ReactNode }) {
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      bottomOffset={CARET_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={CONTENT_PADDING}
+    >
+      <ScrollRefContext value={scrollRef}>
+        <View className="gap-3">{children}</View>
+      </ScrollRefContext>
+    </KeyboardAwareScrollView>
+  );
+}

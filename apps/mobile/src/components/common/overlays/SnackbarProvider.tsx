@@ -1,0 +1,48 @@
+import { createContext, type ReactNode, useEffect, useMemo, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+import { useRequiredContext } from "../../../hooks/useRequiredContext";
+import { useServices } from "../../../hooks/useServices";
+import type { Action } from "../controls/Button";
+
+const SNACKBAR_DURATION_MS = 5000;
+
+export type SnackbarContent = { message: string; actions?: Action[] };
+type ShowSnackbar = (content: SnackbarContent | null) => void;
+type SnackbarState = { content: SnackbarContent | null; isPersistent: boolean };
+
+// Two contexts, so that showing a snackbar does not re-render the components that can show one.
+const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
+export const SnackbarStateContext = createContext<SnackbarState>({
+  content: null,
+  isPersistent: false,
+});
+
+/** Returns a function that replaces the current snackbar. Null hides it. */
+export function useShowSnackbar(): ShowSnackbar {
+  return useRequiredContext(ShowSnackbarContext, "SnackbarProvider");
+}
+
+export function SnackbarProvider({ children }: { children: ReactNode }) {
+  const { deviceSettings } = useServices();
+  const [content, setContent] = useState<SnackbarContent | null>(null);
+  const [isPersistent, setIsPersistent] = useState(false);
+  const state = useMemo(() => ({ content, isPersistent }), [content, isPersistent]);
+
+  useEffect(() => {
+    if (!content) return;
+    AccessibilityInfo.announceForAccessibility(content.message);
+    deviceSettings.isScreenReaderEnabled().then(setIsPersistent);
+  }, [content, deviceSettings]);
+
+  useEffect(() => {
+    if (!content || isPersistent) return;
+    const timeoutId = setTimeout(() => setContent(null), SNACKBAR_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [content, isPersistent]);
+
+  return (
+    <ShowSnackbarContext value={setContent}>
+      <SnackbarStateContext value={state}>{children}</SnackbarStateContext>
+    </ShowSnackbarContext>
+  );
+}

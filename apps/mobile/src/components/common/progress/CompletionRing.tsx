@@ -1,0 +1,70 @@
+import type { Hue } from "@ringlet/domain/appearance/appearanceSchema";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { useTheme } from "../../../theme/ThemeScope";
+import { AppText } from "../display/AppText";
+import { DoneMark } from "./DoneMark";
+import { ProgressRing } from "./ProgressRing";
+
+const RING_SIZE = 44;
+
+type CompletionRingProps = {
+  name: string;
+  hue: Hue;
+  count: number;
+  requiredCount: number;
+  onPress(): void;
+  /** Offered as an accessibility action while `count` is above 0. */
+  onUndo?(): void;
+};
+
+export function CompletionRing({
+  name,
+  hue,
+  count,
+  requiredCount,
+  onPress,
+  onUndo,
+}: CompletionRingProps) {
+  const { t } = useTranslation();
+  const { hues, ringStrokeWidth } = useTheme();
+  const [wasPressed, setWasPressed] = useState(false);
+  const isFull = count >= requiredCount;
+  const isCounter = requiredCount > 1;
+
+  function handlePress() {
+    setWasPressed(true);
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={count > 0 && !isFull ? "mixed" : isFull}
+      aria-label={isCounter ? t("ring.counterLabel", { name, count, total: requiredCount }) : name}
+      accessibilityActions={onUndo && count > 0 ? [{ name: "undo", label: t("actions.undo") }] : []}
+      onAccessibilityAction={onUndo}
+      onPress={handlePress}
+      className="h-14 w-14 items-center justify-center active:opacity-70"
+    >
+      {isFull && <DoneMark hue={hue} size={RING_SIZE} isAnimated={wasPressed} />}
+      {!isFull && !isCounter && <View className="h-10 w-10 rounded-full border-2 border-outline" />}
+      {!isFull && isCounter && (
+        <ProgressRing
+          progress={count / requiredCount}
+          size={RING_SIZE}
+          strokeWidth={ringStrokeWidth}
+          color={hues[hue].solid}
+          trackColor={hues[hue].tint}
+        >
+          <AppText
+            variant="micro"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >{`${count}/${requiredCount}`}</AppText>
+        </ProgressRing>
+      )}
+    </Pressable>
+  );
+}

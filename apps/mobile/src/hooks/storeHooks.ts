@@ -1,0 +1,12 @@
+import type { AppDispatch, RootState } from "@ringlet/store/storeTypes";
+import { selectToday } from "@ringlet/store/today/todaySlice";
+import { useDispatch, useSelector } from "react-redux";
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+/** Returns the local date, and re-renders when it changes. */
+export function useToday() {
+  return useAppSelector(selectToday);
+}

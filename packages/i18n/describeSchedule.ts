@@ -1,0 +1,59 @@
+import {
+  EVERY_DAY_MASK,
+  listWeekdayIndexes,
+  MONDAY_TO_FRIDAY_MASK,
+} from "@ringlet/domain/dates/weekdays";
+import type { HabitSchedule } from "@ringlet/domain/habits/habitSchema";
+import type { Interval } from "@ringlet/domain/items/intervalSchedule";
+import type { Formatters } from "./formatters";
+import { i18n } from "./i18n";
+
+const t = i18n.getFixedT(null, "items");
+
+/** "Every day", "Every 2 weeks". */
+export function describeInterval({ everyN, unit }: Interval): string {
+  return t(`interval.${unit}`, { count: everyN });
+}
+
+/** "3 days a week", "Every day, 8 times a day", "Once a month, on Sat or Sun". */
+export function describeSchedule(schedule: HabitSchedule, formatters: Formatters): string {
+  const { period, target, perDay, weekdays } = schedule;
+  const dayCount = target / perDay;
+  const isWholeDays = Number.isInteger(dayCount);
+  const weekdayNames = listWeekdayIndexes(weekdays).map((index) =>
+    formatters.formatWeekday(index, "weekdayShort"),
+  );
+  const clauses: string[] = [];
+
+  if (period === "week" && dayCount === weekdayNames.length) {
+    clauses.push(describeRequiredWeekdays(weekdays, weekdayNames));
+  } else {
+    const isCountedInDays = isWholeDays && target > 1;
+    clauses.push(
+      isCountedInDays
+        ? t(`schedule.days.${period}`, { count: dayCount })
+        : t(`schedule.times.${period}`, { count: target }),
+    );
+    if (weekdays !== EVERY_DAY_MASK) clauses.push(describeAllowedWeekdays(weekdays, weekdayNames));
+  }
+  if (perDay > 1)
+    clauses.push(t(isWholeDays ? "schedule.perDay" : "schedule.maxPerDay", { count: perDay }));
+  return clauses.join(", ");
+}
+
+function describeRequiredWeekdays(weekdays: number, names: string[]): string {
+  if (weekdays === EVERY_DAY_MASK) return t("schedule.everyDay");
+  if (weekdays === MONDAY_TO_FRIDAY_MASK) return t("schedule.everyWeekday");
+  return t("schedule.everyListedDay", { days: joinNames(names, "and") });
+}
+
+function describeAllowedWeekdays(weekdays: number, names: string[]): string {
+  if (weekdays === MONDAY_TO_FRIDAY_MASK) return t("schedule.onWeekdays");
+  return t("schedule.onListedDays", { days: joinNames(names, "or") });
+}
+
+// Hermes has no Intl.ListFormat.
+function joinNames(names: string[], conjunction: "and" | "or"): string {
+  if (names.length < 2) return names.join("");
+  return t(`list.${conjunction}`, { first: names.slice(0, -1).join(", "), last: names.at(-1) });
+}
