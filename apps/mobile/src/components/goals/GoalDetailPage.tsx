@@ -1,0 +1,3 @@
+export function GoalDetailPage() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GoalEditorPage() {
+  return null;
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import type { PageProps } from "../../navigation/routes";
+import { FormAppearanceField } from "../common/forms/AppearanceField";
+import { EditorScreen } from "../common/forms/EditorScreen";
+import { FormTextField } from "../common/forms/TextField";
+import { ScheduleFields } from "./ScheduleFields";
+import { useHabitEditorPage } from "./useHabitEditorPage";
+
+export function HabitEditorPage({ route }: PageProps<"HabitEditor">) {
+  const { t } = useTranslation("habits");
+  const { form, isNew, handleSave } = useHabitEditorPage(route.params);
+
+  return (
+    <EditorScreen title={t(isNew ? "editor.newTitle" : "editor.editTitle")} onSave={handleSave}>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t("editor.name")}
+        placeholder={t("editor.namePlaceholder")}
+      />
+      <FormAppearanceField control={form.control} />
+      <ScheduleFields form={form} />
+      <FormTextField
+        control={form.control}
+        name="cue"
+        label={t("editor.cue")}
+        placeholder={t("editor.cuePlaceholder")}
+      />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { findTargetIssue } from "@ringlet/domain/habits/habitSchedule";
+import {
+  type HabitSchedule,
+  habitScheduleSchema,
+  MAX_HABIT_TARGET,
+} from "@ringlet/domain/habits/habitSchema";
+import { describeSchedule } from "@ringlet/i18n/describeSchedule";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useFormatters } from "../../hooks/useFormatters";
+import { AppText } from "../common/display/AppText";
+import { Banner } from "../common/display/Banner";
+import { Icon } from "../common/display/Icon";
+
+type ScheduleSummaryProps = { schedule: HabitSchedule; onTargetChange(target: number): void };
+
+/** Reads the schedule back as a sentence, and offers a fix for a target that does not fit it. */
+export function ScheduleSummary({ schedule, onTargetChange }: ScheduleSummaryProps) {
+  const { t } = useTranslation("habits");
+  const formatters = useFormatters();
+
+  const limitedSchedule = { ...schedule, target: Math.min(schedule.target, MAX_HABIT_TARGET) };
+  if (!habitScheduleSchema.safeParse(limitedSchedule).success) return null;
+  const issue = findTargetIssue(schedule);
+
+  return (
+    <>
+      <View className="flex-row items-center gap-3 rounded-field bg-muted px-4 py-3">
+        <Icon icon={CalendarDays} tone="accentText" />
+        <AppText aria-live="polite" variant="control" className="flex-1">
+          {describeSchedule(schedule, formatters)}
+        </AppText>
+      </View>
+      {issue && (
+        <Banner
+          message={t(`editor.targetIssue.${issue.reason}`, { limit: MAX_HABIT_TARGET })}
+          action={{
+            label: t("editor.targetIssue.fix", { target: issue.suggestedTarget }),
+            onPress: () => onTargetChange(issue.suggestedTarget),
+          }}
+        />
+      )}
+    </>
+  );
+}

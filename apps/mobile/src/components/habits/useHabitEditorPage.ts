@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { getPresetSchedule } from "@ringlet/domain/habits/habitSchedule";
+import { type HabitDraft, habitDraftSchema } from "@ringlet/domain/habits/habitSchema";
+import { createHabit, updateHabit } from "@ringlet/store/habits/habitThunks";
+import { selectItemOfKind } from "@ringlet/store/items/itemSelectors";
+import { useTranslation } from "react-i18next";
+import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
+import type { RootStackParamList } from "../../navigation/routes";
+import { useEditorForm } from "../common/forms/useEditorForm";
+import { useShowSnackbar } from "../common/overlays/SnackbarProvider";
+
+const EMPTY_DRAFT: HabitDraft = {
+  ...habitDraftSchema.omit({ name: true }).parse(getPresetSchedule("everyDay", 1)),
+  name: "",
+};
+
+export function useHabitEditorPage(params: RootStackParamList["HabitEditor"]) {
+  const { t } = useTranslation("habits");
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const showSnackbar = useShowSnackbar();
+  const habit = useAppSelector((state) => selectItemOfKind(state, "habit", params?.itemId));
+
+  function saveDraft(draft: HabitDraft) {
+    if (habit) {
+      dispatch(updateHabit(habit.id, draft));
+    } else {
+      dispatch(createHabit(draft));
+      showSnackbar({ message: t("added", { name: draft.name }) });
+    }
+    navigation.goBack();
+  }
+
+  const { form, handleSave } = useEditorForm<HabitDraft, HabitDraft>({
+    schema: habitDraftSchema,
+    defaultValues: { ...(habit ?? EMPTY_DRAFT), ...params?.draft },
+    fieldLabels: {
+      name: t("editor.name"),
+      cue: t("editor.cue"),
+      target: t("editor.target"),
+      perDay: t("editor.perDay"),
+    },
+    onSave: saveDraft,
+  });
+
+  return { form, isNew: !habit, handleSave };
+}

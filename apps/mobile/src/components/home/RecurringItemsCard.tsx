@@ -1,0 +1,3 @@
+export function RecurringItemsCard() {
+  return null;
+}

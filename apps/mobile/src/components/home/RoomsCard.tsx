@@ -1,0 +1,3 @@
+export function RoomsCard() {
+  return null;
+}

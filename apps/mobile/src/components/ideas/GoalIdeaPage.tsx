@@ -1,0 +1,3 @@
+export function GoalIdeaPage() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function IdeaPickerPage() {
+  return null;
+}

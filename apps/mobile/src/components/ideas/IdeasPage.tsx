@@ -1,0 +1,3 @@
+export function IdeasPage() {
+  return null;
+}

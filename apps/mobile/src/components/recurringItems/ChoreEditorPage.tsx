@@ -1,0 +1,3 @@
+export function ChoreEditorPage() {
+  return null;
+}

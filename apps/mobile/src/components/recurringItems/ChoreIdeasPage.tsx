@@ -1,0 +1,3 @@
+export function ChoreIdeasPage() {
+  return null;
+}

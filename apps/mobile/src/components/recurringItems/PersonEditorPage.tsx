@@ -1,0 +1,3 @@
+export function PersonEditorPage() {
+  return null;
+}

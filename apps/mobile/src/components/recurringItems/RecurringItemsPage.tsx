@@ -1,0 +1,3 @@
+export function RecurringItemsPage() {
+  return null;
+}

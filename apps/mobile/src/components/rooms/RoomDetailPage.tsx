@@ -1,0 +1,3 @@
+export function RoomDetailPage() {
+  return null;
+}

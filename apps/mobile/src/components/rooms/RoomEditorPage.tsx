@@ -1,0 +1,3 @@
+export function RoomEditorPage() {
+  return null;
+}

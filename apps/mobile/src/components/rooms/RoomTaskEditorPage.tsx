@@ -1,0 +1,3 @@
+export function RoomTaskEditorPage() {
+  return null;
+}

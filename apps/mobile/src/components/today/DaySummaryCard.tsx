@@ -1,0 +1,57 @@
+import type { DaySummary } from "@ringlet/domain/today/daySummary";
+import Sun from "lucide-react-native/icons/sun";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useTheme } from "../../theme/ThemeScope";
+import { AppText } from "../common/display/AppText";
+import { Icon } from "../common/display/Icon";
+import { Card } from "../common/layout/Card";
+import { CelebrationBurst } from "../common/progress/CelebrationBurst";
+import { ProgressRing } from "../common/progress/ProgressRing";
+import { useDaySummary } from "./useDaySummary";
+
+function getProgressStage({ doneCount, dueCount }: DaySummary) {
+  if (doneCount === 0) return dueCount === 0 ? "empty" : "notStarted";
+  if (dueCount === 0) return "complete";
+  return doneCount < dueCount ? "started" : "halfway";
+}
+
+export function DaySummaryCard() {
+  const { t } = useTranslation("today");
+  const { colors, ringStrokeWidth } = useTheme();
+  const { summary, isCelebrating } = useDaySummary();
+  const { doneCount, dueCount, totalCount } = summary;
+
+  return (
+    <Card className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-3">
+      <View
+        accessible
+        role="img"
+        aria-label={t("summary.ringLabel", { done: doneCount, total: totalCount })}
+      >
+        <ProgressRing
+          progress={doneCount / Math.max(totalCount, 1)}
+          size={62}
+          strokeWidth={ringStrokeWidth + 2}
+          color={colors.accent}
+          trackColor={colors.surfaceMuted}
+        >
+          {totalCount === 0 ? (
+            <Icon icon={Sun} tone="accentText" size={24} />
+          ) : (
+            <AppText
+              variant={totalCount < 10 ? "cell" : "micro"}
+            >{`${doneCount}/${totalCount}`}</AppText>
+          )}
+        </ProgressRing>
+        {isCelebrating && <CelebrationBurst radius={52} />}
+      </View>
+      <View accessible className="max-w-full grow">
+        <AppText variant="heading">{t(`summary.headline.${getProgressStage(summary)}`)}</AppText>
+        <AppText variant="caption" tone="textSecondary">
+          {t("summary.remaining", { count: dueCount })}
+        </AppText>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { HomePage } from "../components/home/HomePage";
+import { IdeasPage } from "../components/ideas/IdeasPage";
+import { TodayPage } from "../components/today/TodayPage";
+import { RootTabBar } from "./RootTabBar";
+import type { RootTabParamList } from "./routes";
+
+const Tabs = createBottomTabNavigator<RootTabParamList>();
+
+export function RootTabs() {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <RootTabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
+      <Tabs.Screen name="Today" component={TodayPage} />
+      <Tabs.Screen name="Home" component={HomePage} />
+      <Tabs.Screen name="Ideas" component={IdeasPage} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,55 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { GoalTemplate } from "@ringlet/domain/goals/goalTemplate";
+import type { HabitDraft } from "@ringlet/domain/habits/habitSchema";
+
+export type RootTabParamList = {
+  Today: undefined;
+  Home: undefined;
+  Ideas: undefined;
+};
+
+/** An editor without an id creates a record. `draft` fills in its fields. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<RootTabParamList> | undefined;
+  Onboarding: undefined;
+  Settings: undefined;
+  Tour: undefined;
+  Support: undefined;
+
+  Habits: undefined;
+  HabitOrder: undefined;
+  HabitDetail: { itemId: string };
+  HabitEditor: { itemId?: string; draft?: Partial<HabitDraft> } | undefined;
+
+  IntervalItemDetail: { itemId: string };
+  Rooms: undefined;
+  RoomDetail: { roomId: string };
+  RoomEditor: { roomId?: string } | undefined;
+  RoomTaskEditor: { roomId: string; itemId?: string };
+  RecurringItems: undefined;
+  ChoreEditor: { itemId?: string; ideaId?: string } | undefined;
+  ChoreIdeas: undefined;
+  PersonEditor: { itemId?: string } | undefined;
+
+  Goals: undefined;
+  GoalDetail: { itemId: string };
+  GoalEditor: { itemId?: string; draft?: GoalTemplate } | undefined;
+
+  IdeaPicker: { kind?: "habit" | "goal" } | undefined;
+  IdeaCategory: { categoryId: string; kind?: "habit" | "goal" };
+  IdeaCollection: { collectionId: string };
+  HabitIdea: { ideaId: string };
+  GoalIdea: { ideaId: string };
+};
+
+export type PageProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

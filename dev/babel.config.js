@@ -1,0 +1,1 @@
+module.exports = require("@ringlet/mobile/babel.config");

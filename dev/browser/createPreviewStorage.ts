@@ -1,0 +1,21 @@
+import type { KeyValueStorage } from "@ringlet/platform/keyValueStorage";
+import { delMany, getMany, keys as listKeys, setMany } from "idb-keyval";
+import { createSeededStorage } from "../fakes/createSeededStorage";
+import { createScenarioData, scenarioNameSchema } from "../scenarios/createScenarioData";
+
+const indexedDbStorage: KeyValueStorage = {
+  getAllKeys: () => listKeys<string>(),
+  async multiGet(keys) {
+    const values = await getMany<string | undefined>([...keys]);
+    return keys.map((key, index) => [key, values[index] ?? null]);
+  },
+  multiSet: (entries) => setMany(entries),
+  multiRemove: (keys) => delMany([...keys]),
+};
+
+/** A scenario lives in memory. Without one, data is kept in IndexedDB and survives a reload. */
+export function createPreviewStorage(parameters: URLSearchParams): KeyValueStorage {
+  if (!parameters.has("scenario")) return indexedDbStorage;
+  const scenarioName = scenarioNameSchema.parse(parameters.get("scenario"));
+  return createSeededStorage(createScenarioData(scenarioName, Date.now()));
+}

@@ -1,0 +1,1 @@
+module.exports = require("@ringlet/mobile/tailwind.config");

@@ -1,0 +1,2 @@
+// Jest maps CSS imports to this module.
+module.exports = {};

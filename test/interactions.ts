@@ -1,0 +1,64 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+
+type Name = string | RegExp;
+
+const FRAME_DURATION_MS = 20;
+
+/** Moves the fake clock forward and runs the timers and promises that become due. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function flushPendingWork() {
+  await advanceTime(FRAME_DURATION_MS);
+}
+
+export async function pressControl(role: string, name: Name) {
+  await fireEventAsync(screen.getByRole(role, { name }), "press");
+}
+
+export async function pressButton(name: Name) {
+  await pressControl("button", name);
+}
+
+export async function enterText(label: Name, text: string) {
+  await fireEventAsync(screen.getByLabelText(label), "changeText", text);
+}
+
+export async function fireEventAsync(...parameters: Parameters<typeof fireEvent>) {
+  fireEvent(...parameters);
+  await flushPendingWork();
+}
+
+/** Opens the date or time field `label`, picks the local `dateTime`, and closes the picker. */
+export async function pickDateTime(label: string, dateTime: string) {
+  const field = screen
+    .getAllByRole("button")
+    .find(({ props }) => props.accessibilityLabel?.startsWith(`${label}, `));
+  if (!field) throw new Error(`No date or time field has the label "${label}"`);
+  await fireEventAsync(field, "press");
+  await fireEventAsync(
+    screen.getByTestId(`picker-${label}`),
+    "change",
+    new Date(dateTime).getTime(),
+  );
+  await fireEventAsync(screen.getByTestId(`picker-${label}`), "close");
+}
+
+export async function openRootTab(name: string) {
+  await fireEventAsync(
+    within(screen.getByLabelText("Sections")).getByRole("tab", { name }),
+    "press",
+  );
+}
+
+/** Opens the section whose card on Home has the title `title`. */
+export async function openSection(title: string) {
+  await openRootTab("Home");
+  await pressButton(new RegExp(`^${title}, `));
+}
+
+export async function openSettings() {
+  await openRootTab("Home");
+  await pressButton("Settings");
+}
