@@ -20,6 +20,16 @@ export const roomSchema = z.object({
 });
 export type Room = z.infer<typeof roomSchema>;
 
+/** Determines the `initialDoneDate` of checklist tasks when they are added. It is not stored. */
+export const roomConditionSchema = z.enum(["clean", "moderate", "dirty"]);
+export type RoomCondition = z.infer<typeof roomConditionSchema>;
+
+/** The fields of the room editor. */
+export const roomDraftSchema = roomSchema
+  .pick({ name: true, type: true })
+  .extend({ condition: roomConditionSchema });
+export type RoomDraft = z.infer<typeof roomDraftSchema>;
+
 export const ROOM_HUE: Hue = "teal";
 
 export const ROOM_ICON_NAMES: Record<RoomType, IconName> = {
