@@ -19,7 +19,7 @@ export default defineConfig({
       {
         test: {
           name: "unit",
-          include: ["{packages,dev,test,apps/mobile/src}/**/*.test.ts"],
+          include: ["{packages,dev,test,bench,apps/mobile/src}/**/*.test.ts"],
           exclude: ["**/node_modules/**", "**/*.tz.test.ts"],
           setupFiles,
           testTimeout,
