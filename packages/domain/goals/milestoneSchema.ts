@@ -1,10 +1,12 @@
 import { z } from "zod";
 import { createRequiredTextSchema, dateTimeSchema, idSchema } from "../records/fieldSchemas";
 
+export const MAX_MILESTONE_TITLE_LENGTH = 120;
+
 export const milestoneSchema = z.object({
   id: idSchema,
   goalId: idSchema,
-  title: createRequiredTextSchema(120),
+  title: createRequiredTextSchema(MAX_MILESTONE_TITLE_LENGTH),
   order: z.int(),
   doneAt: dateTimeSchema.nullable().default(null),
 });
