@@ -1,3 +1,73 @@
-export function GoalsPage() {
-  return null;
+import { selectGoalIds } from "@ringlet/store/goals/goalSelectors";
+import Lightbulb from "lucide-react-native/icons/lightbulb";
+import Plus from "lucide-react-native/icons/plus";
+import { useTranslation } from "react-i18next";
+import { useAppSelector } from "../../hooks/storeHooks";
+import type { PageProps } from "../../navigation/routes";
+import { Button } from "../common/controls/Button";
+import { TextButton } from "../common/controls/TextButton";
+import { EmptyState } from "../common/display/EmptyState";
+import { GoalRow } from "../common/items/GoalRow";
+import { Screen } from "../common/layout/Screen";
+import { SectionHeading } from "../common/layout/SectionHeading";
+import { StackHeader } from "../common/layout/StackHeader";
+import { GroupedList } from "../common/lists/GroupedList";
+import { useCollapsibleSection } from "../common/lists/useCollapsibleSection";
+
+export function GoalsPage({ navigation }: PageProps<"Goals">) {
+  const { t } = useTranslation("goals");
+  const activeIds = useAppSelector((state) => selectGoalIds(state, "active"));
+  const reachedIds = useAppSelector((state) => selectGoalIds(state, "reached"));
+  const archivedIds = useAppSelector((state) => selectGoalIds(state, "archived"));
+  const archivedSections = useCollapsibleSection(
+    "archived",
+    t("archivedSection", { count: archivedIds.length }),
+    archivedIds,
+  );
+  const sections = [
+    { key: "active", heading: <SectionHeading title={t("list.active")} />, data: activeIds },
+    {
+      key: "reached",
+      heading: <SectionHeading title={t("list.reached", { count: reachedIds.length })} />,
+      data: reachedIds,
+    },
+  ].filter(({ data }) => data.length > 0);
+  const emptyKey = reachedIds.length + archivedIds.length > 0 ? "noneActive" : "empty";
+  const openIdeas = () => navigation.navigate("IdeaPicker", { kind: "goal" });
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t("sections.goals")}
+          action={<TextButton label={t("ideas")} onPress={openIdeas} />}
+        />
+      }
+      footer={
+        <Button
+          icon={Plus}
+          label={t("list.add")}
+          onPress={() => navigation.navigate("GoalEditor")}
+        />
+      }
+    >
+      <GroupedList
+        header={
+          activeIds.length === 0 && (
+            <EmptyState title={t(`list.${emptyKey}.title`)} message={t(`list.${emptyKey}.message`)}>
+              <Button
+                variant="secondary"
+                icon={Lightbulb}
+                label={t("list.browseIdeas")}
+                onPress={openIdeas}
+              />
+            </EmptyState>
+          )
+        }
+        sections={[...sections, ...archivedSections]}
+        getRowKey={(goalId) => goalId}
+        renderRow={(goalId) => <GoalRow goalId={goalId} />}
+      />
+    </Screen>
+  );
 }
