@@ -1,7 +1,9 @@
 import type { DaySummary } from "@ringlet/domain/today/daySummary";
+import { selectDueGoalIds } from "@ringlet/store/goals/goalSelectors";
 import Sun from "lucide-react-native/icons/sun";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useAppSelector } from "../../hooks/storeHooks";
 import { useTheme } from "../../theme/ThemeScope";
 import { AppText } from "../common/display/AppText";
 import { Icon } from "../common/display/Icon";
@@ -10,17 +12,19 @@ import { CelebrationBurst } from "../common/progress/CelebrationBurst";
 import { ProgressRing } from "../common/progress/ProgressRing";
 import { useDaySummary } from "./useDaySummary";
 
-function getProgressStage({ doneCount, dueCount }: DaySummary) {
-  if (doneCount === 0) return dueCount === 0 ? "empty" : "notStarted";
+function getProgressStage({ doneCount, dueCount }: DaySummary, dueGoalCount: number) {
+  if (doneCount === 0) return dueCount + dueGoalCount === 0 ? "empty" : "notStarted";
   if (dueCount === 0) return "complete";
   return doneCount < dueCount ? "started" : "halfway";
 }
 
+/** Due goals are not in the ring's total, so an overdue goal never keeps a day from completing. */
 export function DaySummaryCard() {
   const { t } = useTranslation("today");
   const { colors, ringStrokeWidth } = useTheme();
   const { summary, isCelebrating } = useDaySummary();
   const { doneCount, dueCount, totalCount } = summary;
+  const dueGoalCount = useAppSelector((state) => selectDueGoalIds(state).length);
 
   return (
     <Card className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-3">
@@ -47,9 +51,13 @@ export function DaySummaryCard() {
         {isCelebrating && <CelebrationBurst radius={52} />}
       </View>
       <View accessible className="max-w-full grow">
-        <AppText variant="heading">{t(`summary.headline.${getProgressStage(summary)}`)}</AppText>
+        <AppText variant="heading">
+          {t(`summary.headline.${getProgressStage(summary, dueGoalCount)}`)}
+        </AppText>
         <AppText variant="caption" tone="textSecondary">
-          {t("summary.remaining", { count: dueCount })}
+          {dueCount === 0 && dueGoalCount > 0
+            ? t("summary.dueGoals", { count: dueGoalCount })
+            : t("summary.remaining", { count: dueCount })}
         </AppText>
       </View>
     </Card>

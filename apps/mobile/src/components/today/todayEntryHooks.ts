@@ -1,0 +1,45 @@
+import { ITEM_GROUPS } from "@ringlet/domain/today/itemGroup";
+import { selectDueGoalIds, selectGoalIdsReachedToday } from "@ringlet/store/goals/goalSelectors";
+import { selectMilestoneIdsDoneToday } from "@ringlet/store/goals/milestoneSelectors";
+import type { RootState } from "@ringlet/store/storeTypes";
+import {
+  selectCollapsedItemIds,
+  selectListedItemIds,
+  type TodayFilter,
+} from "@ringlet/store/today/todaySelectors";
+import { shallowEqual } from "react-redux";
+import { useAppSelector } from "../../hooks/storeHooks";
+import type { TodayEntry } from "./TodayRow";
+
+const ALL_GROUPS = [...ITEM_GROUPS, "goals"] as const;
+
+/** Selects only ids, so a change within one record does not re-render the list. */
+function useEntries(
+  type: TodayEntry["type"],
+  selectIds: (state: RootState) => string[],
+): TodayEntry[] {
+  return useAppSelector(selectIds, shallowEqual).map((id) => ({ type, id }));
+}
+
+/** Returns the groups that match `filter` and have at least one entry. */
+export function useListedGroups(filter: TodayFilter) {
+  const entriesByGroup = {
+    habits: useEntries("item", (state) => selectListedItemIds(state, "habits")),
+    rooms: useEntries("item", (state) => selectListedItemIds(state, "rooms")),
+    recurringItems: useEntries("item", (state) => selectListedItemIds(state, "recurringItems")),
+    goals: useEntries("goal", selectDueGoalIds),
+  };
+  return (filter === "all" ? ALL_GROUPS : [filter])
+    .map((group) => ({ group, entries: entriesByGroup[group] }))
+    .filter(({ entries }) => entries.length > 0);
+}
+
+/** Returns the entries of "Done today". A section without a filter of its own appears under All. */
+export function useDoneEntries(filter: TodayFilter): TodayEntry[] {
+  const itemEntries = useEntries("item", (state) => selectCollapsedItemIds(state, filter));
+  const otherEntries = [
+    ...useEntries("goal", selectGoalIdsReachedToday),
+    ...useEntries("milestone", selectMilestoneIdsDoneToday),
+  ];
+  return filter === "all" ? [...itemEntries, ...otherEntries] : itemEntries;
+}
