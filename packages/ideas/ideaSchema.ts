@@ -59,3 +59,12 @@ export const collectionSchema = baseIdeaSchema.extend({
   ideaIds: z.array(idSchema).min(5).max(8),
 });
 export type Collection = z.infer<typeof collectionSchema>;
+
+export type CatalogEntry = Idea | Collection;
+
+export const winPromptSchema = z.strictObject({
+  id: idSchema,
+  kind: z.literal("win"),
+  name: textSchema.max(28),
+});
+export type WinPrompt = z.infer<typeof winPromptSchema>;

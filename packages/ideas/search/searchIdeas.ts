@@ -1,0 +1,39 @@
+import { CATALOG_ENTRIES } from "../catalog";
+import type { CatalogEntry } from "../ideaSchema";
+import { parseQuery } from "./parseQuery";
+import { scoreEntries } from "./scoreEntries";
+import { createSearchIndex, type SearchIndex } from "./searchIndex";
+
+const MAX_QUERY_LENGTH = 300;
+const MAX_RESULT_COUNT = 20;
+const MIN_SHARE_OF_BEST_SCORE = 0.4;
+
+let cachedIndex: SearchIndex | undefined;
+
+function getSearchIndex(): SearchIndex {
+  cachedIndex ??= createSearchIndex();
+  return cachedIndex;
+}
+
+/** Builds the index ahead of the first keystroke. Later calls do nothing. */
+export function prepareSearchIndex(): void {
+  getSearchIndex();
+}
+
+/** Returns the entries of the given `kinds` that match `query`, best first. */
+export function searchIdeas(
+  query: string,
+  kinds: CatalogEntry["kind"][] = ["habit", "goal", "collection"],
+): CatalogEntry[] {
+  if (query.trim() === "") return [];
+  const index = getSearchIndex();
+  const scores = scoreEntries(index, parseQuery(index, query.slice(0, MAX_QUERY_LENGTH)));
+  // The best score of any kind sets the threshold, so `kinds` never promotes a weak match.
+  const minScore = Math.max(...scores.values()) * MIN_SHARE_OF_BEST_SCORE;
+  return [...scores]
+    .filter(([, score]) => score >= minScore)
+    .sort(([leftIndex, left], [rightIndex, right]) => right - left || leftIndex - rightIndex)
+    .flatMap(([entryIndex]) => CATALOG_ENTRIES[entryIndex] ?? [])
+    .filter(({ kind }) => kinds.includes(kind))
+    .slice(0, MAX_RESULT_COUNT);
+}

@@ -1,0 +1,35 @@
+import { stemmer } from "stemmer";
+import { splitWords } from "./splitWords";
+import synonyms from "./synonyms.json";
+import { STOP_WORDS } from "./wordClasses";
+
+const MAX_PHRASE_LENGTH = 4;
+
+export const CANONICAL_WORDS = new Map(
+  Object.entries<string[]>(synonyms).flatMap(([canonicalWord, variants]) =>
+    variants.map((variant) => [variant, canonicalWord]),
+  ),
+);
+
+export function splitContentWords(text: string): string[] {
+  return splitWords(text).filter((word) => !STOP_WORDS.has(word));
+}
+
+/** Returns the index term that `word` shares with its inflections and synonyms. */
+export function getWordTerm(word: string): string {
+  return stemmer(CANONICAL_WORDS.get(word) ?? word);
+}
+
+/** There is no separator, so "push ups" and "pushups" have the same term. */
+export function joinTerms(terms: string[]): string {
+  const joinedTerms = terms.join("");
+  return terms.length > 1 ? stemmer(joinedTerms) : joinedTerms;
+}
+
+/** Returns every run of 1 to `MAX_PHRASE_LENGTH` consecutive elements. */
+export function listNgrams<Element>(elements: Element[]): Element[][] {
+  return elements.flatMap((_, startIndex) => {
+    const longestNgram = elements.slice(startIndex, startIndex + MAX_PHRASE_LENGTH);
+    return longestNgram.map((_, lastIndex) => longestNgram.slice(0, lastIndex + 1));
+  });
+}
