@@ -1,4 +1,83 @@
 import type { ExpoConfig } from "expo/config";
+import tokens from "./src/theme/tokens.json";
+
+// docs/building.md gives the reason for each setting, and nativeChecks/ tests the generated files.
+
+const APPLICATION_ID = "app.ringlet";
+const faceIDPermission = "Ringlet uses Face ID to unlock the app when you turn on the app lock.";
+const { light, dark } = tokens.playful;
+
+const ios: ExpoConfig["ios"] = {
+  bundleIdentifier: APPLICATION_ID,
+  icon: {
+    light: "./assets/icon.png",
+    dark: "./assets/iconDark.png",
+    tinted: "./assets/iconTinted.png",
+  },
+  privacyManifests: {
+    NSPrivacyTracking: false,
+    NSPrivacyTrackingDomains: [],
+    NSPrivacyCollectedDataTypes: [],
+    NSPrivacyAccessedAPITypes: [
+      {
+        NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+        NSPrivacyAccessedAPITypeReasons: ["CA92.1"],
+      },
+      {
+        NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryFileTimestamp",
+        NSPrivacyAccessedAPITypeReasons: ["C617.1", "3B52.1"],
+      },
+      {
+        NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategorySystemBootTime",
+        NSPrivacyAccessedAPITypeReasons: ["35F9.1"],
+      },
+      {
+        NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryDiskSpace",
+        NSPrivacyAccessedAPITypeReasons: ["E174.1"],
+      },
+    ],
+  },
+};
+
+const android: ExpoConfig["android"] = {
+  package: APPLICATION_ID,
+  adaptiveIcon: {
+    foregroundImage: "./assets/adaptiveIcon.png",
+    monochromeImage: "./assets/monochromeIcon.png",
+    backgroundColor: light.background,
+  },
+  allowBackup: false,
+  blockedPermissions: [
+    "android.permission.READ_EXTERNAL_STORAGE",
+    "android.permission.READ_MEDIA_IMAGES",
+    "android.permission.SYSTEM_ALERT_WINDOW",
+    "android.permission.WRITE_EXTERNAL_STORAGE",
+    "com.google.android.c2dm.permission.RECEIVE",
+    "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  ],
+};
+
+const plugins: ExpoConfig["plugins"] = [
+  // Mods run in reverse order, so this entry must precede every plugin that adds the entitlement.
+  "./plugins/withoutPushEntitlement.ts",
+  "./plugins/withDataExtractionRules.ts",
+  ["./plugins/withAsyncStorageSize.ts", { sizeInMegabytes: 256 }],
+  ["./plugins/withAndroidAccentColor.ts", { light: light.accentText, dark: dark.accentText }],
+  ["expo-local-authentication", { faceIDPermission }],
+  ["expo-localization", { supportsRTL: false }],
+  ["expo-notifications", { icon: "./assets/notificationIcon.png", color: light.accentText }],
+  ["expo-secure-store", { faceIDPermission, configureAndroidBackup: false }],
+  [
+    "expo-splash-screen",
+    {
+      image: "./assets/splash.png",
+      imageWidth: 144,
+      backgroundColor: light.background,
+      dark: { image: "./assets/splashDark.png", backgroundColor: dark.background },
+    },
+  ],
+  "react-native-quick-crypto",
+];
 
 const config: ExpoConfig = {
   name: "Ringlet",
@@ -8,8 +87,10 @@ const config: ExpoConfig = {
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: "app.ringlet" },
-  android: { package: "app.ringlet", allowBackup: false },
+  icon: "./assets/icon.png",
+  ios,
+  android,
+  plugins,
 };
 
 export default config;
