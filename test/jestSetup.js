@@ -9,6 +9,9 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// React Native's ScrollView mock has no native tag, and Reanimated warns without one.
+require("react-native").ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+
 // A warning from React, Redux or React Navigation fails the test that caused it.
 beforeEach(() => {
   jest

@@ -19,9 +19,12 @@ type NumberFieldProps = {
   onValueChange?(value: number): void;
 };
 
-/** Returns NaN unless `text` is a whole number. */
+/**
+ * Returns NaN unless `text` is a whole number. The result is capped, because zod reports an unsafe
+ * integer in place of the field's own limit.
+ */
 function parseInteger(text: string): number {
-  return /^\d+$/.test(text.trim()) ? Number(text) : Number.NaN;
+  return /^\d+$/.test(text.trim()) ? Math.min(Number(text), Number.MAX_SAFE_INTEGER) : Number.NaN;
 }
 
 /** A whole number that is typed or stepped. */
