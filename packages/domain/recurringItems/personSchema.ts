@@ -1,14 +1,21 @@
 import { z } from "zod";
 import { hueSchema, iconNameSchema } from "../appearance/appearanceSchema";
 import { baseItemSchema } from "../items/baseItemSchema";
-import { createRequiredTextSchema, localDateSchema } from "../records/fieldSchemas";
+import { initialDoneDateSchema, intervalLengthSchema } from "../items/intervalFieldSchemas";
+import { createRequiredTextSchema } from "../records/fieldSchemas";
 
-export const personSchema = baseItemSchema.extend({
-  kind: z.literal("person"),
+/** The fields that the person editor saves. */
+export const personDraftSchema = z.object({
   nickname: createRequiredTextSchema(30),
-  everyDays: z.int().min(1).max(365),
-  initialDoneDate: localDateSchema.nullable().default(null),
+  everyDays: intervalLengthSchema,
+  initialDoneDate: initialDoneDateSchema,
   icon: iconNameSchema.default("phone"),
   hue: hueSchema.default("rose"),
+});
+export type PersonDraft = z.infer<typeof personDraftSchema>;
+
+export const personSchema = baseItemSchema.extend({
+  ...personDraftSchema.shape,
+  kind: z.literal("person"),
 });
 export type Person = z.infer<typeof personSchema>;

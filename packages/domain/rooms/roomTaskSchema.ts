@@ -1,14 +1,21 @@
 import { z } from "zod";
 import { baseItemSchema } from "../items/baseItemSchema";
-import { createRequiredTextSchema, idSchema, localDateSchema } from "../records/fieldSchemas";
+import { initialDoneDateSchema, intervalLengthSchema } from "../items/intervalFieldSchemas";
+import { createRequiredTextSchema, idSchema } from "../records/fieldSchemas";
+
+/** The fields that the task editor saves. */
+export const roomTaskDraftSchema = z.object({
+  title: createRequiredTextSchema(80),
+  everyDays: intervalLengthSchema,
+  initialDoneDate: initialDoneDateSchema,
+});
+export type RoomTaskDraft = z.infer<typeof roomTaskDraftSchema>;
 
 export const roomTaskSchema = baseItemSchema.extend({
+  ...roomTaskDraftSchema.shape,
   kind: z.literal("roomTask"),
   roomId: idSchema,
-  title: createRequiredTextSchema(80),
   tier: z.enum(["essential", "deep"]),
-  everyDays: z.int().min(1).max(365),
   enabled: z.boolean(),
-  initialDoneDate: localDateSchema.nullable().default(null),
 });
 export type RoomTask = z.infer<typeof roomTaskSchema>;
