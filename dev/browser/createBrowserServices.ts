@@ -1,3 +1,4 @@
+import "./preview.css";
 import type { AppServices } from "@ringlet/mobile/src/hooks/useServices";
 import { v4 as createUuid } from "uuid";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";

@@ -38,7 +38,7 @@ export function SectionCard({ section, summary, tip, onPress, children }: Sectio
         <AppText variant="heading" className="mt-2">
           {title}
         </AppText>
-        <AppText variant="caption" tone="textSecondary">
+        <AppText variant="caption" tone="textSecondary" numberOfLines={3}>
           {summary}
         </AppText>
         {children ? <View className="mt-2">{children}</View> : null}
