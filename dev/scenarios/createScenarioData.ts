@@ -1,6 +1,7 @@
 import { EMPTY_USER_DATA, type UserData } from "@ringlet/store/userData";
 import { z } from "zod";
 import { generateCompletions } from "./generateCompletions";
+import { generateGoals } from "./generateGoals";
 import { generateItems } from "./generateItems";
 import { createScenarioContext, type ScenarioOptions } from "./scenarioContext";
 
@@ -15,7 +16,7 @@ export const ONBOARDED_USER_DATA: UserData = {
 };
 
 /** Each generator receives the data so far, and returns the slices that it replaces. */
-const GENERATORS = [generateItems, generateCompletions];
+const GENERATORS = [generateItems, generateCompletions, generateGoals];
 
 export function generateUserData(options: ScenarioOptions): UserData {
   const context = createScenarioContext(options);
