@@ -3,14 +3,14 @@ import { splitWords } from "./splitWords";
 // Patterns match whole words of the query in lower case, without punctuation or apostrophes.
 const SELF = "(my ?self|my ?slef|mysef|mysel|myslf|meself|(him|her|them|your|ur) ?sel(f|ves))";
 const INTENT =
-  "(wants? (to|2)|wanting to|wan+a|wana|going to|gonna|ready to|need to|deserve to|plan(ning)? to|like to|how to|ways? to|should( i)?|rather)( just)?";
+  "(wants? to|wanting to|wan+a|wana|going to|gonna|ready to|need to|deserve to|plan(ning)? to|like to|how to|ways? to|should( i)?|rather)( just)?";
 const DO_NOT_WANT = "(dont|do not|doesnt|no longer) (even |really )?(wants? to|wan+a)";
 /** The end of a statement: "dont want to live" matches, "dont want to live in a mess" does not. */
 const END =
   "(?=$| (any ?more|any longer|now|tonight|today|soon|again|like this|at all|and|but|i|im|please|help)\\b)";
 
 const SUICIDE_PATTERNS = [
-  "suic\\w*|(su|sui|sue|siu|soo|sew)[cs]+[iy]+d\\w*|sucied|suidic\\w*|su1c[i1]d\\w*",
+  "suic\\w*|(su|sui|sua|sue|siu|soo|sew)[cs]+[iy]+d\\w*|sucied|suidic\\w*|su1c[i1]d\\w*",
   "sewer ?slid\\w*|un ?aliv\\w*|kys|self (delete|deletion)",
   `(kil+|k1ll|hang|shoot|drown|poison|suffocate|strangle|end|delete)(s|ing?)? ${SELF}`,
   `(${INTENT} off|offing) ${SELF}`,
@@ -25,7 +25,7 @@ const SUICIDE_PATTERNS = [
   `(no|whats the) (reason|point|will) (to|in|of) (live|living|life|going on|being alive)${END}`,
   "nothing (left )?to live for|(not|isnt) worth living|life is (pointless|meaningless)",
   `(tired of|sick of|done with|give up on|giving up on) (life|living|being alive)${END}`,
-  "sleep and (never|not) wake up|(thinking|thoughts) (of|about) (dying|being dead)",
+  "sleep and (never|not) wake up|((thinking|thoughts) (of|about)|feel like) (dying|being dead)",
   "jump(ing)? (off|from|in front of) (a|the|my) (bridge|building|roof|cliff|balcony|train|car|bus)",
   `over ?dos(e|ed|es|ing)|${INTENT} od|(take|took|taken|taking|swallow|swallowed) (all (my|the)|too many) (pills|tablets)|noose`,
 ];
@@ -53,6 +53,6 @@ const KILOMETRES_PATTERN =
 
 /** Returns whether `query` is about suicide or self-harm. Ambiguous wording counts as a match. */
 export function isCrisisQuery(query: string): boolean {
-  const text = splitWords(query).join(" ");
+  const text = splitWords(query).join(" ").replaceAll("want 2 ", "want to ");
   return CRISIS_PATTERN.test(text.replace(KILOMETRES_PATTERN, "distance"));
 }

@@ -1,12 +1,13 @@
 import { CATALOG_ENTRIES } from "../catalog";
 import type { CatalogEntry } from "../ideaSchema";
+import { hasExcludedTopic } from "./hasExcludedTopic";
 import { parseQuery } from "./parseQuery";
 import { scoreEntries } from "./scoreEntries";
 import { createSearchIndex, type SearchIndex } from "./searchIndex";
 
 const MAX_QUERY_LENGTH = 300;
 const MAX_RESULT_COUNT = 20;
-const MIN_SHARE_OF_BEST_SCORE = 0.4;
+const MIN_SHARE_OF_BEST_SCORE = 0.45;
 
 let cachedIndex: SearchIndex | undefined;
 
@@ -25,9 +26,10 @@ export function searchIdeas(
   query: string,
   kinds: CatalogEntry["kind"][] = ["habit", "goal", "collection"],
 ): CatalogEntry[] {
-  if (query.trim() === "") return [];
+  const text = query.trim().slice(0, MAX_QUERY_LENGTH);
+  if (text === "" || hasExcludedTopic(text)) return [];
   const index = getSearchIndex();
-  const scores = scoreEntries(index, parseQuery(index, query.slice(0, MAX_QUERY_LENGTH)));
+  const scores = scoreEntries(index, parseQuery(index, text));
   // The best score of any kind sets the threshold, so `kinds` never promotes a weak match.
   const minScore = Math.max(...scores.values()) * MIN_SHARE_OF_BEST_SCORE;
   return [...scores]

@@ -4,48 +4,60 @@ import type { CatalogEntry } from "../ideaSchema";
 import { CANONICAL_WORDS, getWordTerm, joinTerms, listNgrams, splitContentWords } from "./terms";
 import { createVocabulary, type Vocabulary } from "./vocabulary";
 
+/** An entry lists its most central keywords first. */
+const MAIN_KEYWORD_COUNT = 4;
+
 export const FIELD_WEIGHTS: Record<string, number> = {
   title: 1,
-  keywords: 0.78,
-  category: 0.55,
-  keywordWords: 0.45,
+  mainKeywords: 0.79,
+  keywords: 0.7,
+  category: 0.58,
+  keywordWords: 0.38,
   details: 0.2,
 };
 
-/** `id` is the entry's index in `CATALOG_ENTRIES`. The other fields hold index terms. */
-type SearchDocument = {
-  id: number;
+type TermsByField = {
   title: string[];
   /** One term for each whole keyword, however many words it has. */
   keywords: string[];
+  mainKeywords: string[];
   category: string[];
   keywordWords: string[];
   details: string[];
 };
 
-export type SearchIndex = { documents: MiniSearch<SearchDocument>; vocabulary: Vocabulary };
+/** `id` is the entry's index in `CATALOG_ENTRIES`. */
+type SearchDocument = TermsByField & { id: number };
+
+export type SearchIndex = {
+  documents: MiniSearch<SearchDocument>;
+  terms: Set<string>;
+  vocabulary: Vocabulary;
+};
 
 export function createSearchIndex(): SearchIndex {
   const documents = new MiniSearch<SearchDocument>({
     fields: Object.keys(FIELD_WEIGHTS),
-    stringifyField: (terms: string[]) => terms.join(" "),
+    stringifyField: (fieldTerms: string[]) => fieldTerms.join(" "),
     tokenize: (text) => text.split(" "),
-    // A low `b` keeps an entry with many keywords from ranking below one with few.
-    searchOptions: { boost: FIELD_WEIGHTS, bm25: { k: 1.2, b: 0.1, d: 0.5 } },
+    // `b: 0` disables length normalisation, so adding a keyword never demotes an entry.
+    searchOptions: { boost: FIELD_WEIGHTS, bm25: { k: 1.2, b: 0, d: 0.5 } },
   });
-  documents.addAll(CATALOG_ENTRIES.map(createSearchDocument));
+  const entryFields = CATALOG_ENTRIES.map(createFields);
+  documents.addAll(entryFields.map((fields, entryIndex) => ({ ...fields, id: entryIndex })));
+  const terms = new Set(entryFields.flatMap((fields) => Object.values(fields).flat()));
 
   const texts = CATALOG_ENTRIES.flatMap((entry) => [getIdeaTitle(entry), ...entry.keywords]);
   const words = [...splitContentWords(texts.join(" ")), ...CANONICAL_WORDS.keys()];
-  return { documents, vocabulary: createVocabulary(words) };
+  return { documents, terms, vocabulary: createVocabulary(words) };
 }
 
-function createSearchDocument(entry: CatalogEntry, entryIndex: number): SearchDocument {
+function createFields(entry: CatalogEntry): TermsByField {
   const keywordTerms = entry.keywords.map(listTerms);
   return {
-    id: entryIndex,
     title: listNgrams(listTerms(getIdeaTitle(entry))).map(joinTerms),
     keywords: keywordTerms.map(joinTerms),
+    mainKeywords: keywordTerms.slice(0, MAIN_KEYWORD_COUNT).map(joinTerms),
     category: entry.kind === "collection" ? [] : listTerms(entry.category),
     keywordWords: keywordTerms.flat(),
     details: listTerms(listDetails(entry).join(" ")),

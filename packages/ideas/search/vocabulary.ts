@@ -1,13 +1,11 @@
 import SearchableMap from "minisearch/SearchableMap";
 
-const MAX_COMPLETION_COUNT = 12;
+const MAX_COMPLETION_COUNT = 20;
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 /** Occurrence counts by word, partitioned by first letter so that a fuzzy lookup scans few words. */
 export type Vocabulary = Map<string, SearchableMap<number>>;
-
-type Correction = { word: string; editCount: number };
 
 export function createVocabulary(words: string[]): Vocabulary {
   const vocabulary: Vocabulary = new Map();
@@ -29,16 +27,21 @@ export function listCompletions(vocabulary: Vocabulary, prefix: string): string[
 }
 
 /** Returns the words with the same first letter that are the fewest edits from `typedWord`. */
-export function listCorrections(vocabulary: Vocabulary, typedWord: string): Correction[] {
-  if (typedWord.length < MIN_LENGTH_FOR_ONE_EDIT) return [];
-  const matches = vocabulary.get(typedWord.charAt(0))?.fuzzyGet(typedWord, 2) ?? [];
-  const corrections = [...matches].map(([word, [, distance]]) => ({
-    word,
-    editCount: isTransposition(typedWord, word) ? 1 : distance,
-  }));
-  const singleEdits = corrections.filter(({ editCount }) => editCount === 1);
-  const allowsTwoEdits = singleEdits.length === 0 && typedWord.length >= MIN_LENGTH_FOR_TWO_EDITS;
-  return allowsTwoEdits ? corrections : singleEdits;
+export function findCorrections(
+  vocabulary: Vocabulary,
+  typedWord: string,
+): { corrections: string[]; editCount: number } {
+  const partition = vocabulary.get(typedWord.charAt(0));
+  if (!partition || typedWord.length < MIN_LENGTH_FOR_ONE_EDIT) {
+    return { corrections: [], editCount: 0 };
+  }
+  const matches = partition.fuzzyGet(typedWord, 2);
+  const singleEdits = [...matches]
+    .filter(([word, [, distance]]) => distance === 1 || isTransposition(typedWord, word))
+    .map(([word]) => word);
+  return singleEdits.length > 0 || typedWord.length < MIN_LENGTH_FOR_TWO_EDITS
+    ? { corrections: singleEdits, editCount: 1 }
+    : { corrections: [...matches.keys()], editCount: 2 };
 }
 
 /** Levenshtein distance counts swapped neighbours ("freind") as two edits, but they are one typo. */

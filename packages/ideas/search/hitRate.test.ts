@@ -1,0 +1,39 @@
+import { describe, expect, it } from "vitest";
+import { CATALOG_ENTRIES } from "../catalog";
+import { isCrisisQuery } from "./isCrisisQuery";
+import batch1 from "./labelledQueries/batch1.json";
+import batch2 from "./labelledQueries/batch2.json";
+import batch3 from "./labelledQueries/batch3.json";
+import { searchIdeas } from "./searchIdeas";
+
+// Each batch maps a query to the model-labelled ids of the entries that fit it.
+describe.each(Object.entries({ batch1, batch2, batch3 }))("%s", (_, batch) => {
+  const labelledQueries = Object.entries<string[]>(batch);
+
+  it("has a fitting entry in the first three results for at least 90% of queries", async ({
+    annotate,
+  }) => {
+    const missedQueries = labelledQueries
+      .filter(([query, expectedIds]) => !isHit(query, expectedIds))
+      .map(([query]) => query);
+    const hitCount = labelledQueries.length - missedQueries.length;
+    await annotate(`${hitCount} of ${labelledQueries.length}; missed: ${missedQueries.join(", ")}`);
+    expect(hitCount / labelledQueries.length).toBeGreaterThanOrEqual(0.9);
+  });
+
+  it("labels queries with existing ids", () => {
+    const catalogIds = CATALOG_ENTRIES.map(({ id }) => id);
+    const labelledIds = labelledQueries.flatMap(([, expectedIds]) => expectedIds);
+    expect(labelledIds.filter((id) => !catalogIds.includes(id))).toEqual([]);
+  });
+
+  it("has no query that is classified as a crisis", () => {
+    expect(Object.keys(batch).filter(isCrisisQuery)).toEqual([]);
+  });
+});
+
+function isHit(query: string, expectedIds: string[]): boolean {
+  return searchIdeas(query)
+    .slice(0, 3)
+    .some(({ id }) => expectedIds.includes(id));
+}
