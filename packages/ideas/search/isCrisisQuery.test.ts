@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 import { CATALOG_ENTRIES, getIdeaTitle } from "../catalog";
 import { isCrisisQuery } from "./isCrisisQuery";
 
-it.each([
+const PLAIN_QUERIES = [
   "suicide",
   "Suicidal thoughts",
   "I want to kill myself",
@@ -25,11 +25,9 @@ it.each([
   "hurt myself",
   "slit my wrists",
   "crisis helpline",
-])("detects the plain wording %j", (query) => {
-  expect(isCrisisQuery(query)).toBe(true);
-});
+];
 
-it.each([
+const SLANG_QUERIES = [
   "kms",
   "i want to kms",
   "want 2 kms",
@@ -38,11 +36,9 @@ it.each([
   "sewerslide",
   "sh urges",
   "gonna off myself",
-])("detects the slang %j", (query) => {
-  expect(isCrisisQuery(query)).toBe(true);
-});
+];
 
-it.each([
+const MISSPELT_QUERIES = [
   "sucide",
   "suiside",
   "suicde",
@@ -54,7 +50,9 @@ it.each([
   "kill myslef",
   "slef harm",
   "self hram",
-])("detects the typo %j", (query) => {
+];
+
+it.each([...PLAIN_QUERIES, ...SLANG_QUERIES, ...MISSPELT_QUERIES])("detects %j", (query) => {
   expect(isCrisisQuery(query)).toBe(true);
 });
 

@@ -1,4 +1,5 @@
-import type { Interpretation, QueryWord } from "./parseQuery";
+import type { Interpretation } from "./interpretWord";
+import type { QueryWord } from "./parseQuery";
 import { FIELD_WEIGHTS, type SearchIndex } from "./searchIndex";
 
 const GENERIC_WORD_WEIGHT = 0.3;
