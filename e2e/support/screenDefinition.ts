@@ -1,3 +1,4 @@
+import { advanceToStep, returnToFirstStep } from "./onboardingSteps";
 import type { PreviewApp } from "./PreviewApp";
 
 /** One state of one screen. The screenshots and the accessibility tests visit each definition. */
@@ -5,7 +6,9 @@ export type ScreenDefinition = {
   name: string;
   /** Preview parameters, in addition to `scenario=sample`. */
   parameters?: Record<string, string>;
-  /** Navigates from Today to the state. */
+  /** Starts without a scenario, on the first step of onboarding. */
+  isFreshInstall?: boolean;
+  /** Navigates to the state from Today, or from the first step of onboarding. */
   open(app: PreviewApp): Promise<unknown>;
 };
 
@@ -22,14 +25,29 @@ export async function openScreen(
   await app.page.clock.setSystemTime("2027-10-14T18:30:00+01:00");
   await app.page.setViewportSize({ width, height: 844 });
   await app.page.emulateMedia({ reducedMotion: "reduce" });
-  await app.openPreview({ scenario: "sample", fontScale: String(fontScale), ...screen.parameters });
-  await app.getControl("heading", "Today").waitFor();
-  if (look === "calm") {
-    await app.openSettings();
-    await app.pressControl("radio", "Calm");
-    await app.pressButton("Back");
-    await app.openRootTab("Today");
+  const parameters = { fontScale: String(fontScale), ...screen.parameters };
+  if (screen.isFreshInstall) {
+    await app.openPreview(parameters);
+    await app.getControl("button", "Skip").waitFor();
+    if (look === "calm") await selectCalmInOnboarding(app);
+  } else {
+    await app.openPreview({ scenario: "sample", ...parameters });
+    await app.getControl("heading", "Today").waitFor();
+    if (look === "calm") await selectCalmInSettings(app);
   }
   await screen.open(app);
   await app.waitForPaint();
+}
+
+async function selectCalmInOnboarding(app: PreviewApp) {
+  await advanceToStep(app, "look");
+  await app.pressControl("radio", "Calm");
+  await returnToFirstStep(app, "look");
+}
+
+async function selectCalmInSettings(app: PreviewApp) {
+  await app.openSettings();
+  await app.pressControl("radio", "Calm");
+  await app.pressButton("Back");
+  await app.openRootTab("Today");
 }

@@ -5,6 +5,7 @@ import { Screen } from "../common/layout/Screen";
 import { ScrollContent } from "../common/layout/ScrollContent";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { StackHeader } from "../common/layout/StackHeader";
+import { HelpGroup } from "./HelpGroup";
 
 export function SettingsPage() {
   const { t } = useTranslation("settings");
@@ -14,6 +15,7 @@ export function SettingsPage() {
       <ScrollContent>
         <SectionHeading title={t("look.title")} />
         <LookPicker />
+        <HelpGroup />
         <AppText variant="caption" tone="textSecondary" className="mt-3 text-center">
           {t("about")}
         </AppText>

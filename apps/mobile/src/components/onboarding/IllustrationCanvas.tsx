@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import Svg from "react-native-svg";
+
+export const CANVAS_WIDTH = 360;
+
+type IllustrationCanvasProps = {
+  /** In the units of the view box, which is `CANVAS_WIDTH` wide. */
+  height: number;
+  /** SVG elements. */
+  children: ReactNode;
+  /** Views that are centred over the drawing. */
+  overlay?: ReactNode;
+};
+
+/** A decorative drawing that scales down to the available width. */
+export function IllustrationCanvas({ height, children, overlay }: IllustrationCanvasProps) {
+  return (
+    <View
+      aria-hidden
+      className="w-full items-center justify-center"
+      style={{ maxWidth: CANVAS_WIDTH, aspectRatio: CANVAS_WIDTH / height }}
+    >
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${CANVAS_WIDTH} ${height}`}
+        style={{ position: "absolute" }}
+      >
+        {children}
+      </Svg>
+      {overlay}
+    </View>
+  );
+}
