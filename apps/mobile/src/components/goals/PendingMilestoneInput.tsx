@@ -17,6 +17,12 @@ export function PendingMilestoneInput({ form, isFirst, onAdd }: PendingMilestone
     name: "pendingMilestoneTitle",
   });
 
+  // The form revalidates on change only after a submit, but `onAdd` can set an error before one.
+  function handleChangeText(text: string) {
+    field.onChange(text);
+    if (fieldState.error) form.trigger(field.name);
+  }
+
   return (
     <>
       <View
@@ -29,7 +35,7 @@ export function PendingMilestoneInput({ form, isFirst, onAdd }: PendingMilestone
             isFirst ? "editor.firstMilestonePlaceholder" : "editor.nextMilestonePlaceholder",
           )}
           value={field.value ?? ""}
-          onChangeText={field.onChange}
+          onChangeText={handleChangeText}
           onSubmitEditing={onAdd}
           returnKeyType="next"
           submitBehavior="submit"
