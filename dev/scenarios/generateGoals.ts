@@ -25,7 +25,7 @@ function generateSampleGoals(context: ScenarioContext, items: UserData["items"])
   return sampleGoals.map(({ dueInDays, doneCount, milestoneTitles, habitNames, ...fields }) => {
     const dueDate = dueInDays === undefined ? null : addDays(context.today, dueInDays);
     const supportingHabitIds = Object.values(items)
-      .filter((item) => habitNames.includes(getItemName(item)))
+      .filter((item) => habitNames.some((name) => name === getItemName(item)))
       .map(({ id }) => id);
     return createGoalRecords(context, {
       fields: { ...fields, dueDate, supportingHabitIds },
