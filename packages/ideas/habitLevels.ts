@@ -1,6 +1,7 @@
 import type { Period } from "@ringlet/domain/dates/period";
 import {
   type HabitDraft,
+  type HabitSchedule,
   habitDraftSchema,
   type IdeaLevel,
 } from "@ringlet/domain/habits/habitSchema";
@@ -16,6 +17,10 @@ const WEEKS_PER_PERIOD: Record<Period, number> = {
 
 export function getHabitLevel(idea: HabitIdea, level: IdeaLevel): HabitLevel {
   return level === "regular" ? idea : idea[level];
+}
+
+export function getWeeklyCount({ period, target }: HabitSchedule): number {
+  return target / WEEKS_PER_PERIOD[period];
 }
 
 export function getWeeklyMinutes({ period, target, minutes }: HabitLevel): number {

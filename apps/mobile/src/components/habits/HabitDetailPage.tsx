@@ -10,6 +10,7 @@ import { ItemDetailScreen } from "../common/items/ItemDetailScreen";
 import { ItemHistory } from "../common/items/ItemHistory";
 import { DeletedRecordScreen } from "../common/layout/DeletedRecordScreen";
 import { ProgressCard } from "../common/progress/ProgressCard";
+import { IdeaGuidance } from "./IdeaGuidance";
 
 export function HabitDetailPage({ navigation, route }: PageProps<"HabitDetail">) {
   const { t } = useTranslation("habits");
@@ -27,6 +28,7 @@ export function HabitDetailPage({ navigation, route }: PageProps<"HabitDetail">)
       subtitle={joinDetails(describeSchedule(habit, formatters), habit.cue)}
       onEdit={() => navigation.navigate("HabitEditor", { itemId })}
     >
+      <IdeaGuidance habit={habit} />
       <ProgressCard
         label={t(`detail.period.${habit.period}`)}
         value={t("fraction", { value: periodProgress, total: habit.target })}

@@ -1,17 +1,28 @@
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "../../navigation/routes";
+import { TextButton } from "../common/controls/TextButton";
 import { FormAppearanceField } from "../common/forms/AppearanceField";
 import { EditorScreen } from "../common/forms/EditorScreen";
 import { FormTextField } from "../common/forms/TextField";
 import { ScheduleFields } from "./ScheduleFields";
 import { useHabitEditorPage } from "./useHabitEditorPage";
 
-export function HabitEditorPage({ route }: PageProps<"HabitEditor">) {
+export function HabitEditorPage({ navigation, route }: PageProps<"HabitEditor">) {
   const { t } = useTranslation("habits");
   const { form, isNew, handleSave } = useHabitEditorPage(route.params);
+  const ideasButton = isNew && !route.params?.draft && (
+    <TextButton
+      label={t("tabs.Ideas")}
+      onPress={() => navigation.replace("IdeaPicker", { kind: "habit" })}
+    />
+  );
 
   return (
-    <EditorScreen title={t(isNew ? "editor.newTitle" : "editor.editTitle")} onSave={handleSave}>
+    <EditorScreen
+      title={t(isNew ? "editor.newTitle" : "editor.editTitle")}
+      headerAction={ideasButton}
+      onSave={handleSave}
+    >
       <FormTextField
         control={form.control}
         name="name"

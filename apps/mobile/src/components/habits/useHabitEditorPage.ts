@@ -15,7 +15,7 @@ const EMPTY_DRAFT: HabitDraft = {
 };
 
 export function useHabitEditorPage(params: RootStackParamList["HabitEditor"]) {
-  const { t } = useTranslation("habits");
+  const { t } = useTranslation(["habits", "items"]);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
@@ -25,8 +25,12 @@ export function useHabitEditorPage(params: RootStackParamList["HabitEditor"]) {
     if (habit) {
       dispatch(updateHabit(habit.id, draft));
     } else {
-      dispatch(createHabit(draft));
-      showSnackbar({ message: t("added", { name: draft.name }) });
+      const itemId = dispatch(createHabit(draft));
+      const openDetail = () => navigation.navigate("HabitDetail", { itemId });
+      showSnackbar({
+        message: t("added", { name: draft.name }),
+        actions: [{ label: t("items:snackbar.view"), onPress: openDetail }],
+      });
     }
     navigation.goBack();
   }

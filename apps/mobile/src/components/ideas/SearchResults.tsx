@@ -1,0 +1,41 @@
+import type { Idea } from "@ringlet/ideas/ideaSchema";
+import { searchIdeas } from "@ringlet/ideas/search/searchIdeas";
+import { useTranslation } from "react-i18next";
+import { Banner } from "../common/display/Banner";
+import { useAnnouncement } from "../common/display/useAnnouncement";
+import { SectionHeading } from "../common/layout/SectionHeading";
+import { GroupedList } from "../common/lists/GroupedList";
+import { CreateFromQuery } from "./CreateFromQuery";
+import { SearchResultRow } from "./SearchResultRow";
+
+type SearchResultsProps = { query: string; preferredKind?: Idea["kind"]; onClear(): void };
+
+export function SearchResults({ query, preferredKind, onClear }: SearchResultsProps) {
+  const { t } = useTranslation("ideas");
+  const results = [
+    ...(preferredKind ? searchIdeas(query, [preferredKind]) : []),
+    ...searchIdeas(query).filter(({ kind }) => kind !== preferredKind),
+  ];
+  const summary = t("search.resultCount", { count: results.length });
+  useAnnouncement(summary);
+
+  return (
+    <GroupedList
+      header={
+        <>
+          <SectionHeading title={summary} />
+          {results.length === 0 && (
+            <Banner
+              message={t("search.emptyHint")}
+              action={{ label: t("search.browse"), onPress: onClear }}
+            />
+          )}
+        </>
+      }
+      sections={[{ key: "results", data: results }]}
+      getRowKey={(result) => result.id}
+      renderRow={(result) => <SearchResultRow result={result} />}
+      footer={<CreateFromQuery query={query} preferredKind={preferredKind} />}
+    />
+  );
+}
