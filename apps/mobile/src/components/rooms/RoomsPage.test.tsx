@@ -1,0 +1,226 @@
+import { buildRoom, buildRoomTask } from "@ringlet/test/builders";
+import {
+  enterText,
+  fireEventAsync,
+  openRootTab,
+  openSection,
+  pickDateTime,
+  pressButton,
+  pressControl,
+} from "@ringlet/test/interactions";
+import { renderApp } from "@ringlet/test/renderApp";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+const DEEP_TASKS_SWITCH = /^Add deep-clean extras/;
+const dueTask = buildRoomTask({ everyDays: 7, initialDoneDate: "2027-10-07" });
+
+const getButton = (name) => screen.getByRole("button", { name });
+const listRingLabels = () =>
+  screen.queryAllByRole("checkbox").map(({ props }) => props.accessibilityLabel);
+
+async function openNewRoomEditor() {
+  const app = await renderApp();
+  await openSection("My home");
+  await pressButton("Add room");
+  return app;
+}
+
+async function openKitchen(items = [dueTask]) {
+  const app = await renderApp({ data: { rooms: [buildRoom()], items } });
+  await openSection("My home");
+  await pressButton(/^Kitchen, /);
+  return app;
+}
+
+test("acceptance check 5, room freshness: a weekly task done 7 days ago shows 0 and is on Today", async () => {
+  await renderApp({ data: { rooms: [buildRoom()], items: [dueTask] } });
+
+  await openSection("My home");
+  expect(getButton("Kitchen, 0% fresh · 1 task due")).toBeOnTheScreen();
+
+  await pressButton("Back");
+  await openRootTab("Today");
+  expect(getButton("Mop the floor, Kitchen · Every 7 days")).toBeOnTheScreen();
+});
+
+test("a room without an enabled task shows No tasks", async () => {
+  await renderApp({ data: { rooms: [buildRoom()], items: [{ ...dueTask, enabled: false }] } });
+
+  await openSection("My home");
+
+  expect(getButton("Kitchen, No tasks")).toBeOnTheScreen();
+});
+
+describe("the room editor", () => {
+  test("creates a room of the selected type and condition", async () => {
+    await openNewRoomEditor();
+    await pressControl("radio", "Bathroom");
+    await pressControl("radio", "Needs a clean");
+
+    await pressButton("Save");
+
+    expect(getButton(/^Bathroom, \d+% fresh · 3 tasks due$/)).toBeOnTheScreen();
+  });
+
+  test("previews the essential tasks of the selected type", async () => {
+    await openNewRoomEditor();
+
+    await pressControl("radio", "Bedroom");
+
+    expect(screen.getByText("Change the sheets")).toBeOnTheScreen();
+  });
+
+  test("keeps a typed name when the type changes", async () => {
+    await openNewRoomEditor();
+    await enterText("Name", "Attic");
+
+    await pressControl("radio", "Bedroom");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Attic");
+  });
+
+  test("rejects a name of 41 characters", async () => {
+    const app = await openNewRoomEditor();
+    await enterText("Name", "a".repeat(41));
+
+    await pressButton("Save");
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Name can be up to 40 characters.");
+    expect((await app.readStoredData()).rooms).toEqual({});
+  });
+
+  test("creates one room when Save is pressed twice", async () => {
+    const app = await openNewRoomEditor();
+    const saveButton = getButton("Save");
+
+    fireEvent.press(saveButton);
+    await fireEventAsync(saveButton, "press");
+
+    expect(Object.values((await app.readStoredData()).rooms)).toHaveLength(1);
+  });
+
+  test("renames a room", async () => {
+    await openKitchen();
+    await pressButton("Edit");
+    await enterText("Name", "Galley");
+
+    await pressButton("Save");
+
+    expect(screen.getByRole("heading", { name: "Galley" })).toBeOnTheScreen();
+  });
+});
+
+describe("the room detail", () => {
+  test("updates the freshness after a completion", async () => {
+    await openKitchen();
+
+    await pressControl("checkbox", "Mop the floor, Kitchen");
+
+    expect(screen.getByText("100% fresh")).toBeOnTheScreen();
+  });
+
+  test("keeps the row order after a completion", async () => {
+    await openKitchen([dueTask, buildRoomTask({ id: "task-2", title: "Dust" })]);
+
+    await pressControl("checkbox", "Mop the floor, Kitchen");
+
+    expect(listRingLabels()).toEqual(["Mop the floor, Kitchen", "Dust, Kitchen"]);
+  });
+
+  test("adds the deep tasks once a condition is selected", async () => {
+    await openKitchen([]);
+    await pressControl("switch", DEEP_TASKS_SWITCH);
+
+    await pressButton(/^So-so/);
+
+    expect(getButton("Clean inside the microwave, Every 21 days · Due today")).toBeOnTheScreen();
+  });
+
+  test("leaves the switch off when the condition sheet is closed", async () => {
+    await openKitchen();
+    await pressControl("switch", DEEP_TASKS_SWITCH);
+
+    await pressButton("Close");
+
+    expect(screen.getByRole("switch", { name: DEEP_TASKS_SWITCH })).not.toBeChecked();
+  });
+
+  test("hides the deep tasks when the switch is turned off", async () => {
+    await openKitchen([dueTask, buildRoomTask({ id: "task-2", title: "Dust", tier: "deep" })]);
+
+    await pressControl("switch", DEEP_TASKS_SWITCH);
+
+    expect(listRingLabels()).toEqual(["Mop the floor, Kitchen"]);
+  });
+
+  test("restores an archived task", async () => {
+    await openKitchen([{ ...dueTask, archived: true }]);
+    await pressButton("Archived (1)");
+    await pressButton(/^Mop the floor/);
+
+    await pressButton("Restore");
+    await pressButton("Back");
+
+    expect(listRingLabels()).toEqual(["Mop the floor, Kitchen"]);
+  });
+
+  test("says what is deleted with the room", async () => {
+    await openKitchen();
+
+    await pressButton("Delete room");
+
+    expect(screen.getByText(/^Its 1 task goes with it/)).toBeOnTheScreen();
+  });
+
+  test("deletes the room after confirmation", async () => {
+    await openKitchen();
+    await pressButton("Delete room");
+
+    await pressButton("Delete for good");
+
+    expect(screen.getByRole("heading", { name: "No rooms yet" })).toBeOnTheScreen();
+  });
+});
+
+describe("the task editor", () => {
+  test("creates a task that is due one interval after it was last done", async () => {
+    await openKitchen([]);
+    await pressButton("Add task");
+    await enterText("Name", "Oil the board");
+    await pressControl("radio", "Fortnightly");
+    await pickDateTime("When did you last do this?", "2027-10-10T12:00");
+
+    await pressButton("Save");
+
+    expect(getButton("Oil the board, Every 14 days · Due 24 Oct")).toBeOnTheScreen();
+  });
+
+  test("changes the frequency of a task", async () => {
+    const app = await openKitchen();
+    await pressButton(/^Mop the floor/);
+    await pressButton("Edit");
+    await enterText("Number of days", "10");
+
+    await pressButton("Save");
+
+    expect((await app.readStoredData()).items).toEqual({
+      [dueTask.id]: { ...dueTask, everyDays: 10 },
+    });
+  });
+
+  test.each([
+    ["0", "Number of days must be at least 1."],
+    ["366", "Number of days can be at most 365."],
+    ["1.5", "Number of days must be a whole number."],
+  ])("rejects a frequency of %s days", async (text, expectedMessage) => {
+    const app = await openKitchen([]);
+    await pressButton("Add task");
+    await enterText("Name", "Dust");
+    await enterText("Number of days", text);
+
+    await pressButton("Save");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
+    expect((await app.readStoredData()).items).toEqual({});
+  });
+});
