@@ -33,6 +33,7 @@ export function isSameSchedule(left: HabitSchedule, right: HabitSchedule): boole
 
 /** Returns the target that keeps the number of full days per period when `perDay` changes. */
 export function rescaleTarget(target: number, previousPerDay: number, nextPerDay: number): number {
+  if (nextPerDay === previousPerDay) return target;
   return Math.max(1, Math.round(target / previousPerDay)) * nextPerDay;
 }
 
