@@ -10,6 +10,8 @@ import { i18n } from "./i18n";
 
 const t = i18n.getFixedT(null, "items");
 
+const MAX_PERIOD_DAY_COUNTS = { week: 7, month: 31, quarter: 92 };
+
 /** "Every day", "Every 2 weeks". */
 export function describeInterval({ everyN, unit }: Interval): string {
   return t(`interval.${unit}`, { count: everyN });
@@ -19,7 +21,7 @@ export function describeInterval({ everyN, unit }: Interval): string {
 export function describeSchedule(schedule: HabitSchedule, formatters: Formatters): string {
   const { period, target, perDay, weekdays } = schedule;
   const dayCount = target / perDay;
-  const isWholeDays = Number.isInteger(dayCount);
+  const isWholeDays = Number.isInteger(dayCount) && dayCount <= MAX_PERIOD_DAY_COUNTS[period];
   const weekdayNames = listWeekdayIndexes(weekdays).map((index) =>
     formatters.formatWeekday(index, "weekdayShort"),
   );
