@@ -4,7 +4,7 @@ import { isPending } from "@ringlet/domain/items/itemStatus";
 import type { RecordMap } from "@ringlet/domain/records/recordMap";
 import type { Room } from "@ringlet/domain/rooms/roomSchema";
 import { getDaySummary } from "@ringlet/domain/today/daySummary";
-import { getItemGroup, type ItemGroup } from "@ringlet/domain/today/itemGroup";
+import { getItemGroup, ITEM_GROUPS, type ItemGroup } from "@ringlet/domain/today/itemGroup";
 import { selectItemStatuses } from "../items/itemSelectors";
 import { selectRooms } from "../rooms/roomSelectors";
 import type { RootState } from "../storeTypes";
@@ -12,8 +12,12 @@ import { selectPinnedItemIds } from "./todaySlice";
 
 export type TodayFilter = ItemGroup | "all";
 
+function getGroupIndex(item: CompletableItem): number {
+  return ITEM_GROUPS.indexOf(getItemGroup(item));
+}
+
 /** Independent of Completions, so that a new count never moves a row. */
-function getSortOrder(item: CompletableItem, rooms: RecordMap<Room>): number {
+function getOrderInGroup(item: CompletableItem, rooms: RecordMap<Room>): number {
   if (item.kind === "habit") return item.order;
   return item.kind === "roomTask" ? (rooms[item.roomId]?.order ?? 0) : 0;
 }
@@ -26,7 +30,11 @@ export const selectActiveStatuses = createSelector(
       .filter(
         ({ item }) => isItemActive(item) && (filter === "all" || getItemGroup(item) === filter),
       )
-      .sort((left, right) => getSortOrder(left.item, rooms) - getSortOrder(right.item, rooms)),
+      .sort(
+        (left, right) =>
+          getGroupIndex(left.item) - getGroupIndex(right.item) ||
+          getOrderInGroup(left.item, rooms) - getOrderInGroup(right.item, rooms),
+      ),
 );
 
 export const selectDaySummary = createSelector([selectActiveStatuses], getDaySummary);
