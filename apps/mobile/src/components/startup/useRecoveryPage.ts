@@ -11,11 +11,25 @@ export function useRecoveryPage(reload: () => Promise<boolean>) {
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function handleRetry() {
+  /** `recoverStore` resolves to whether the store was opened. */
+  async function runRecovery(recoverStore: () => Promise<boolean>, failureMessage: string) {
     setIsBusy(true);
     setErrorMessage(null);
-    if (!(await reload())) setErrorMessage(t("recovery.retryFailed"));
+    if (!(await recoverStore())) setErrorMessage(failureMessage);
     setIsBusy(false);
+  }
+
+  async function resetAndReload() {
+    try {
+      await resetDatabase(storage);
+    } catch {
+      return false;
+    }
+    return reload();
+  }
+
+  async function handleRetry() {
+    await runRecovery(reload, t("recovery.retryFailed"));
   }
 
   async function handleReset() {
@@ -24,13 +38,7 @@ export function useRecoveryPage(reload: () => Promise<boolean>) {
       message: t("recovery.reset.message"),
       confirmLabel: t("recovery.reset.confirm"),
     });
-    if (!isConfirmed) return;
-    try {
-      await resetDatabase(storage);
-      await handleRetry();
-    } catch {
-      setErrorMessage(t("recovery.reset.failed"));
-    }
+    if (isConfirmed) await runRecovery(resetAndReload, t("recovery.reset.failed"));
   }
 
   return { isBusy, errorMessage, handleRetry, handleReset };
