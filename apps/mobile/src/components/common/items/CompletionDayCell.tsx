@@ -35,7 +35,7 @@ export function CompletionDayCell({
   onMarkMissed,
 }: CompletionDayCellProps) {
   const { t } = useTranslation("items");
-  const { formatDate } = useFormatters();
+  const { formatDate, formatNumber } = useFormatters();
   const { colors, hues } = useTheme();
   const state = getCellState(completion, requiredCount);
   const count = getDoneCount(completion);
@@ -77,7 +77,7 @@ export function CompletionDayCell({
           tone={state === "done" ? "surface" : undoneTone}
           className={state === "missed" ? "line-through" : "no-underline"}
         >
-          {getDayOfMonth(date)}
+          {formatNumber(getDayOfMonth(date))}
         </AppText>
         {state === "partial" && (
           <View className="h-[3px] w-5 rounded-full bg-surface">
