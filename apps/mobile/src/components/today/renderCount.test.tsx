@@ -1,0 +1,39 @@
+import { buildHabit } from "@ringlet/test/builders";
+import { advanceTime, pressControl } from "@ringlet/test/interactions";
+import { renderApp } from "@ringlet/test/renderApp";
+import { screen } from "@testing-library/react-native";
+import { ListRow } from "../common/lists/ListRow";
+import { Snackbar } from "../common/overlays/Snackbar";
+import { DaySummaryCard } from "./DaySummaryCard";
+
+const listHostElements = () => screen.root.findAll(({ type }) => typeof type === "string");
+
+/** A render gives each host element that it reaches a new props object. */
+async function listRenderedElements(performAction: () => Promise<void>) {
+  const previousProps = new Set(listHostElements().map(({ props }) => props));
+  await performAction();
+  return listHostElements().filter(({ props }) => !previousProps.has(props));
+}
+
+/** Returns the title of the row that contains `element`, or the name of its region. */
+function getRegionName(element) {
+  if (element.type === ListRow) return element.props.title;
+  if (element.type === DaySummaryCard) return "summary";
+  if (element.type === Snackbar) return "snackbar";
+  return element.parent ? getRegionName(element.parent) : "other";
+}
+
+test.each([
+  [1, ["Habit 3", "summary", "snackbar"]],
+  [8, ["Habit 3", "snackbar"]],
+])("with perDay %i, an increment renders only %j", async (perDay, expectedRegions) => {
+  const items = Array.from({ length: 10 }, (_, order) =>
+    buildHabit({ id: `habit-${order}`, name: `Habit ${order}`, order, perDay, target: 7 * perDay }),
+  );
+  await renderApp({ data: { items } });
+  await advanceTime(1000);
+
+  const renderedElements = await listRenderedElements(() => pressControl("checkbox", /^Habit 3/));
+
+  expect(new Set(renderedElements.map(getRegionName))).toEqual(new Set(expectedRegions));
+});
