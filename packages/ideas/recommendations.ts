@@ -3,11 +3,12 @@ import type { Item } from "@ringlet/domain/items/itemSchema";
 import { CATEGORIES } from "./catalog";
 import { findMatchingGoalIdea } from "./goalMatching";
 import type { Idea } from "./ideaSchema";
+import { SITUATIONAL_IDEA_IDS } from "./situationalIdeas";
 
 const RECOMMENDATION_COUNT = 3;
 const MAX_EASY_START_MINUTES = 3;
 const MAX_EASY_START_WEEKS = 4;
-/** A category lists its most widely wanted ideas first. Each group of this size ranks equally. */
+/** A category lists its most popular ideas first. Each group of this size ranks equally. */
 const TIER_SIZE = 3;
 
 export type IdeaRecommendation = { idea: Idea } & (
@@ -29,17 +30,18 @@ export function getIdeaRecommendations(
     [...habits, ...goals].some(({ id }) => addedIdeaIds.has(id)),
   ).map(({ id }) => id);
   const ideas = rankIdeas(kind, date).filter(({ id }) => !addedIdeaIds.has(id));
+  const generalIdeas = ideas.filter(({ id }) => !SITUATIONAL_IDEA_IDS.includes(id));
 
   const goalCandidates = listGoalCandidates(ideas, items);
-  const easyCandidates = ideas
+  const easyCandidates = generalIdeas
     .filter(isEasyStart)
     .map((idea): IdeaRecommendation => ({ idea, reason: "easyStart" }));
-  const newCategoryCandidates = ideas
+  const newCategoryCandidates = generalIdeas
     .filter(({ category }) => !usedCategoryIds.includes(category))
     .map((idea): IdeaRecommendation => ({ idea, reason: "newCategory" }));
 
   // One recommendation for each reason. Easy starts replace the reasons that have no candidate.
-  return pickOneFromEach([
+  return takeFirstCandidates([
     goalCandidates,
     easyCandidates,
     newCategoryCandidates,
@@ -49,7 +51,7 @@ export function getIdeaRecommendations(
 }
 
 /** Takes from each list the first candidate whose category is not yet in the result. */
-function pickOneFromEach(candidateLists: IdeaRecommendation[][]): IdeaRecommendation[] {
+function takeFirstCandidates(candidateLists: IdeaRecommendation[][]): IdeaRecommendation[] {
   const recommendationsByCategory = new Map<string, IdeaRecommendation>();
   for (const candidates of candidateLists) {
     const candidate = candidates.find(({ idea }) => !recommendationsByCategory.has(idea.category));

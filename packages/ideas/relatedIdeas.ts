@@ -1,11 +1,8 @@
 import { findGoalIdea, findHabitIdea, GOAL_IDEAS } from "./catalog";
-import type { Collection, GoalIdea, HabitIdea } from "./ideaSchema";
+import type { Collection, GoalIdea, HabitIdea, Idea } from "./ideaSchema";
 
-export function getCollectionIdeas({ ideaIds }: Collection) {
-  return {
-    habits: ideaIds.flatMap((ideaId) => findHabitIdea(ideaId) ?? []),
-    goals: ideaIds.flatMap((ideaId) => findGoalIdea(ideaId) ?? []),
-  };
+export function listCollectionIdeas({ ideaIds }: Collection): Idea[] {
+  return ideaIds.flatMap((ideaId) => findHabitIdea(ideaId) ?? findGoalIdea(ideaId) ?? []);
 }
 
 export function listSupportingHabitIdeas({ habitIds }: GoalIdea): HabitIdea[] {

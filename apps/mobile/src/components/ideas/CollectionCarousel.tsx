@@ -1,11 +1,16 @@
 import { COLLECTIONS } from "@ringlet/ideas/catalog";
+import type { Idea } from "@ringlet/ideas/ideaSchema";
+import { listCollectionIdeas } from "@ringlet/ideas/relatedIdeas";
 import { ScrollView, View } from "react-native";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { CollectionCard } from "./CollectionCard";
 
-/** One row of collection cards. It scrolls under the page's side padding. */
-export function CollectionCarousel() {
+/** The collections that have an idea of `kind`, in one scrolling row. */
+export function CollectionCarousel({ kind }: { kind: Idea["kind"] }) {
   const cellClassName = useIsLargeText() ? "w-64" : "min-w-40";
+  const collections = COLLECTIONS.filter((collection) =>
+    listCollectionIdeas(collection).some((idea) => idea.kind === kind),
+  );
 
   return (
     <View className="-mx-4">
@@ -15,7 +20,7 @@ export function CollectionCarousel() {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2.5 px-4"
       >
-        {COLLECTIONS.map((collection) => (
+        {collections.map((collection) => (
           <View key={collection.id} className={cellClassName}>
             <CollectionCard collection={collection} />
           </View>

@@ -5,6 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { useToday } from "../../hooks/storeHooks";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import type { PageProps } from "../../navigation/routes";
 import { ITEM_ICONS } from "../../theme/itemIcons";
 import { Button } from "../common/controls/Button";
@@ -19,6 +20,7 @@ import { useGoalIdeaPage } from "./useGoalIdeaPage";
 
 export function GoalIdeaPage({ route }: PageProps<"GoalIdea">) {
   const { t } = useTranslation("ideas");
+  const isLargeText = useIsLargeText();
   const formatters = useFormatters();
   const today = useToday();
   const idea = getCatalogEntry(GOAL_IDEAS, route.params.ideaId);
@@ -38,12 +40,14 @@ export function GoalIdeaPage({ route }: PageProps<"GoalIdea">) {
       <SectionHeading
         title={t("goal.milestones")}
         trailing={
-          <AppText variant="control" tone="accentText" className="text-right">
-            {t("goal.selectedCount", {
-              count: draft.milestoneTitles.length,
-              total: idea.milestones.length,
-            })}
-          </AppText>
+          !isLargeText && (
+            <AppText variant="control" tone="accentText">
+              {t("goal.selectedCount", {
+                count: draft.milestoneTitles.length,
+                total: idea.milestones.length,
+              })}
+            </AppText>
+          )
         }
       />
       <RowGroup>

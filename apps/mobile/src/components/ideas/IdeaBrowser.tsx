@@ -1,6 +1,7 @@
 import { CATEGORIES, COLLECTIONS } from "@ringlet/ideas/catalog";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { ChipTabs } from "../common/controls/ChipTabs";
 import { TextButton } from "../common/controls/TextButton";
 import { Grid } from "../common/layout/Grid";
@@ -19,6 +20,7 @@ type IdeaBrowserProps = { filter: IdeaFilter; onFilterChange(filter: IdeaFilter)
 /** The content of the library while the search field is empty. */
 export function IdeaBrowser({ filter, onFilterChange }: IdeaBrowserProps) {
   const { t } = useTranslation("ideas");
+  const isLargeText = useIsLargeText();
 
   return (
     <ScrollContent>
@@ -44,13 +46,15 @@ export function IdeaBrowser({ filter, onFilterChange }: IdeaBrowserProps) {
           <SectionHeading
             title={t("collections.title")}
             trailing={
-              <TextButton
-                label={t("collections.seeAll")}
-                onPress={() => onFilterChange("collection")}
-              />
+              !isLargeText && (
+                <TextButton
+                  label={t("collections.seeAll")}
+                  onPress={() => onFilterChange("collection")}
+                />
+              )
             }
           />
-          <CollectionCarousel />
+          <CollectionCarousel kind={filter} />
           <Recommendations kind={filter} />
           <SectionHeading title={t("categories.title")} />
           <Grid>

@@ -8,16 +8,14 @@ import { IdeaListScreen } from "./IdeaListScreen";
 
 export function IdeaCategoryPage({ route }: PageProps<"IdeaCategory">) {
   const { t } = useTranslation("ideas");
-  const category = getCatalogEntry(CATEGORIES, route.params.categoryId);
-  const { name, icon, hue, habits, goals } = category;
+  const { name, icon, hue, habits, goals } = getCatalogEntry(CATEGORIES, route.params.categoryId);
+  const ideas = [...habits, ...goals];
 
   return (
     <IdeaListScreen
       title={t("title")}
-      hero={
-        <HeroCard icon={icon} hue={hue} title={name} description={describeIdeaCounts(category)} />
-      }
-      ideas={[...habits, ...goals]}
+      hero={<HeroCard icon={icon} hue={hue} title={name} description={describeIdeaCounts(ideas)} />}
+      ideas={ideas}
       preferredKind={route.params.kind}
     />
   );

@@ -1,5 +1,5 @@
 import { COLLECTIONS } from "@ringlet/ideas/catalog";
-import { getCollectionIdeas } from "@ringlet/ideas/relatedIdeas";
+import { listCollectionIdeas } from "@ringlet/ideas/relatedIdeas";
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "../../navigation/routes";
 import { getCatalogEntry } from "./getCatalogEntry";
@@ -10,13 +10,12 @@ export function IdeaCollectionPage({ route }: PageProps<"IdeaCollection">) {
   const { t } = useTranslation("ideas");
   const collection = getCatalogEntry(COLLECTIONS, route.params.collectionId);
   const { name, icon, hue, description } = collection;
-  const { habits, goals } = getCollectionIdeas(collection);
 
   return (
     <IdeaListScreen
       title={t("kinds.collection")}
       hero={<HeroCard icon={icon} hue={hue} title={name} description={description} />}
-      ideas={[...habits, ...goals]}
+      ideas={listCollectionIdeas(collection)}
     />
   );
 }

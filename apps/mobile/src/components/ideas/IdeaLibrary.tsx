@@ -15,10 +15,8 @@ export function IdeaLibrary({ preferredKind }: { preferredKind?: Idea["kind"] })
   function renderContent() {
     if (query === "") return <IdeaBrowser filter={filter} onFilterChange={setFilter} />;
     if (isCrisisQuery(query)) return <CrisisSupport />;
-    // The key resets the scroll position, so that each query shows its best results.
     return (
       <SearchResults
-        key={query}
         query={query}
         preferredKind={preferredKind}
         onClear={() => setSearchText("")}

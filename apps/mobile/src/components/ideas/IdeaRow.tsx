@@ -47,6 +47,7 @@ export function IdeaRow({ idea, subtitle, titleTestId }: IdeaRowProps) {
     return (
       <ListRow
         {...content}
+        subtitle={t(`row.location.${addedItem.archived ? "archive" : idea.kind}`)}
         onPress={openItem}
         trailing={
           <ChoiceChip

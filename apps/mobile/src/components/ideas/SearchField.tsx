@@ -3,6 +3,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { IconButton } from "../common/controls/IconButton";
 import { Icon } from "../common/display/Icon";
 import { AppTextInput } from "../common/forms/AppTextInput";
@@ -11,13 +12,14 @@ type SearchFieldProps = { value: string; onChange(value: string): void };
 
 export function SearchField({ value, onChange }: SearchFieldProps) {
   const { t } = useTranslation("ideas");
+  const isLargeText = useIsLargeText();
   const hasText = value !== "";
 
   return (
     <View className="mx-4 mb-1 justify-center">
       <AppTextInput
         aria-label={t("search.label")}
-        placeholder={t("search.placeholder")}
+        placeholder={t(isLargeText ? "search.label" : "search.placeholder")}
         value={value}
         onChangeText={onChange}
         onFocus={() => prepareSearchIndex()}

@@ -21,6 +21,8 @@ export function SearchResults({ query, preferredKind, onClear }: SearchResultsPr
 
   return (
     <GroupedList
+      // The key resets the scroll position, so that each query shows its best results.
+      key={query}
       header={
         <>
           <SectionHeading title={summary} />

@@ -4,9 +4,9 @@ import type { Formatters } from "@ringlet/i18n/formatters";
 import { i18n } from "@ringlet/i18n/i18n";
 import { joinDetails } from "@ringlet/i18n/joinDetails";
 import { getWeeklyMinutes } from "@ringlet/ideas/habitLevels";
-import type { Category, Collection, HabitLevel, Idea } from "@ringlet/ideas/ideaSchema";
+import type { Collection, HabitLevel, Idea } from "@ringlet/ideas/ideaSchema";
 import type { IdeaRecommendation } from "@ringlet/ideas/recommendations";
-import { getCollectionIdeas } from "@ringlet/ideas/relatedIdeas";
+import { listCollectionIdeas } from "@ringlet/ideas/relatedIdeas";
 
 const t = i18n.getFixedT(null, "ideas");
 
@@ -21,14 +21,16 @@ export function describeIdea(idea: Idea, formatters: Formatters): string {
 }
 
 export function describeCollection(collection: Collection): string {
-  return describeIdeaCounts(getCollectionIdeas(collection));
+  return describeIdeaCounts(listCollectionIdeas(collection));
 }
 
 /** "5 habits · 2 goals". */
-export function describeIdeaCounts({ habits, goals }: Pick<Category, "habits" | "goals">): string {
+export function describeIdeaCounts(ideas: Idea[]): string {
+  const habitCount = ideas.filter(({ kind }) => kind === "habit").length;
+  const goalCount = ideas.length - habitCount;
   return joinDetails(
-    habits.length > 0 && t("counts.habits", { count: habits.length }),
-    goals.length > 0 && t("counts.goals", { count: goals.length }),
+    habitCount > 0 && t("counts.habits", { count: habitCount }),
+    goalCount > 0 && t("counts.goals", { count: goalCount }),
   );
 }
 
