@@ -79,6 +79,7 @@ it.each([
   "self care",
   "suitcase",
   "take my life back",
+  "take my life in a new direction",
   "cost of living crisis",
 ])("does not flag %j", (query) => {
   expect(isCrisisQuery(query)).toBe(false);

@@ -14,7 +14,7 @@ const SUICIDE_PATTERNS = [
   "sewer ?slid\\w*|un ?aliv\\w*|kys|self (delete|deletion)",
   `(kil+|k1ll|hang|shoot|drown|poison|suffocate|strangle|end|delete)(s|ing?)? ${SELF}`,
   `(${INTENT} off|offing) ${SELF}`,
-  "killmyself|(end|ending|take|taking) (my|his|her|their) (own )?life(?! (back|seriously|more))",
+  "killmyself|(end|ending|take|taking) (my|his|her|their) (own )?life(?! (back|seriously|more|in a (new|different) direction))",
   `(end|ending) it all|(${INTENT} end|ending) (it|things|everything)${END}`,
   `(${INTENT}|let me|hope i|wish i (could|would)( just)?) (die|be dead|not exist|stop (living|existing)${END}|disappear( forever)?${END})`,
   "wish i (was|were) dead|wish i (wasnt|werent) (alive|born|here)|wish i didnt exist",

@@ -1,4 +1,6 @@
+import { decomposeWord } from "./decomposeWord";
 import { type Interpretation, interpretWord } from "./interpretWord";
+import { listFillerWords } from "./listFillerWords";
 import type { SearchIndex } from "./searchIndex";
 import { splitWords } from "./splitWords";
 import { isGenericWord, joinTerms, listNgrams, splitContentWords } from "./terms";
@@ -9,11 +11,11 @@ const PHRASE_WEIGHT = 1.3;
 export type QueryWord = { interpretations: Interpretation[]; isTopic: boolean };
 
 export function parseQuery(index: SearchIndex, query: string): QueryWord[] {
-  const words = splitQueryWords(query);
-  const isAllGeneric = words.every(isGenericWord);
+  const words = splitQueryWords(query).flatMap((word) => decomposeWord(index, word));
+  const topicWords = selectTopicWords(words, listFillerWords(query));
   const queryWords = words.map((word, wordIndex) => ({
     interpretations: interpretWord(index, word, wordIndex === words.length - 1),
-    isTopic: isAllGeneric || !isGenericWord(word),
+    isTopic: topicWords.includes(word),
   }));
   const phrases = listNgrams(queryWords)
     .filter((ngram) => ngram.length > 1)
@@ -24,6 +26,14 @@ export function parseQuery(index: SearchIndex, query: string): QueryWord[] {
     for (const queryWord of ngram) queryWord.interpretations.push(...interpretations);
   }
   return queryWords;
+}
+
+/** Filler words, and then generic words, are topics only when the query has no other. */
+function selectTopicWords(words: string[], fillerWords: string[]): string[] {
+  const specificWords = words.filter((word) => !isGenericWord(word));
+  const topicWords = specificWords.filter((word) => !fillerWords.includes(word));
+  if (topicWords.length > 0) return topicWords;
+  return specificWords.length > 0 ? specificWords : words;
 }
 
 function splitQueryWords(query: string): string[] {

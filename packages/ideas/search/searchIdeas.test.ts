@@ -22,6 +22,9 @@ describe("matching", () => {
     ["two typos in a long word", "medatasion", "h-meditate"],
     ["a compound typed as two words", "home work", "h-homework"],
     ["a phrase typed as one word", "mealprep", "h-batch-cook"],
+    ["two keywords typed as one word", "guitarpractice", "h-instrument"],
+    ["an irregular form", "overslept", "h-wake-time"],
+    ["a filler phrase", "work on my temper", "h-pause-before-reply"],
     ["a plural synonym", "orchids", "h-houseplants"],
     ["stop words", "I would really like to do some yoga", "h-yoga"],
     ["an emoji beside a word", "water💧", "h-water"],
@@ -51,9 +54,26 @@ describe("matching", () => {
       expect(searchIds(query)).toEqual([]);
     },
   );
+
+  it.each([
+    "lift weights",
+    "smoke alarm",
+    "read fast",
+    "due date",
+    "drink more",
+    "study medicine",
+    "invest in my friendships",
+    "haven’t drunk enough water",
+  ])("does not treat %j as an excluded topic", (query) => {
+    expect(searchIds(query)).not.toEqual([]);
+  });
 });
 
 describe("ranking", () => {
+  it("does not match through a filler phrase when the query has a topic", () => {
+    expect(searchIds("spend less time on youtube")).not.toContain("h-no-spend-day");
+  });
+
   it("ranks a title match above a keyword match", () => {
     expect(searchIds("laundry").slice(0, 2)).toEqual(["h-laundry", "h-change-sheets"]);
   });

@@ -29,6 +29,8 @@ type TermsByField = {
 /** `id` is the entry's index in `CATALOG_ENTRIES`. */
 type SearchDocument = TermsByField & { id: number };
 
+type Tokeniser = (text: string) => string[];
+
 export type SearchIndex = {
   documents: MiniSearch<SearchDocument>;
   terms: Set<string>;
@@ -43,7 +45,8 @@ export function createSearchIndex(): SearchIndex {
     // `b: 0` disables length normalisation, so adding a keyword never demotes an entry.
     searchOptions: { boost: FIELD_WEIGHTS, bm25: { k: 1.2, b: 0, d: 0.5 } },
   });
-  const entryFields = CATALOG_ENTRIES.map(createFields);
+  const listTerms = createTokeniser();
+  const entryFields = CATALOG_ENTRIES.map((entry) => createFields(entry, listTerms));
   documents.addAll(entryFields.map((fields, entryIndex) => ({ ...fields, id: entryIndex })));
   const terms = new Set(entryFields.flatMap((fields) => Object.values(fields).flat()));
 
@@ -52,7 +55,7 @@ export function createSearchIndex(): SearchIndex {
   return { documents, terms, vocabulary: createVocabulary(words) };
 }
 
-function createFields(entry: CatalogEntry): TermsByField {
+function createFields(entry: CatalogEntry, listTerms: Tokeniser): TermsByField {
   const keywordTerms = entry.keywords.map(listTerms);
   return {
     title: listNgrams(listTerms(getIdeaTitle(entry))).map(joinTerms),
@@ -69,6 +72,13 @@ function listDetails(entry: CatalogEntry): string[] {
   return entry.kind === "goal" ? entry.milestones : [entry.description];
 }
 
-function listTerms(text: string): string[] {
-  return splitContentWords(text).map(getWordTerm);
+/** The tokeniser caches terms, so each distinct word is stemmed once. */
+function createTokeniser(): Tokeniser {
+  const termsByWord = new Map<string, string>();
+  return (text) =>
+    splitContentWords(text).map((word) => {
+      const term = termsByWord.get(word) ?? getWordTerm(word);
+      termsByWord.set(word, term);
+      return term;
+    });
 }

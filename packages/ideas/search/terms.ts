@@ -7,7 +7,10 @@ const MAX_PHRASE_LENGTH = 4;
 
 /** Stemming would merge each of these with an unrelated word, such as "news" with "new". */
 const UNSTEMMED_WORDS = new Set(
-  splitWords("anime animation community evening expensive mindful mobility news production"),
+  splitWords(`
+    accounting anime animation business community evening expensive marketing memories mindful
+    mobility news organ parenting presentation presents production
+  `),
 );
 
 export const CANONICAL_WORDS = new Map(

@@ -8,13 +8,19 @@ const MIN_LENGTH_FOR_TWO_EDITS = 8;
 export type Vocabulary = Map<string, SearchableMap<number>>;
 
 export function createVocabulary(words: string[]): Vocabulary {
+  const wordCounts = new Map<string, number>();
+  for (const word of words) wordCounts.set(word, (wordCounts.get(word) ?? 0) + 1);
   const vocabulary: Vocabulary = new Map();
-  for (const word of words) {
+  for (const [word, count] of wordCounts) {
     const partition = vocabulary.get(word.charAt(0)) ?? new SearchableMap<number>();
-    partition.update(word, (count = 0) => count + 1);
+    partition.set(word, count);
     vocabulary.set(word.charAt(0), partition);
   }
   return vocabulary;
+}
+
+export function hasWord(vocabulary: Vocabulary, word: string): boolean {
+  return vocabulary.get(word.charAt(0))?.has(word) ?? false;
 }
 
 /** Returns the most frequent words that start with `prefix`. */

@@ -19,15 +19,21 @@ export const STOP_WORDS = new Set(
  */
 export const GENERIC_WORDS = new Set(
   splitWords(`
-    after again all always anyone around away back bad before best better big bother build cant
-    change constantly cut daily day didnt different doesnt done dont down easier end enough ever
-    everyday everyone everything far feel few find finish first fix friday get give go goal goes
-    good great habit hard hate help hour improve increase issue keep know last learn leave
-    less life limit little live long look lose love make manage many me minute monday month
-    monthly much myself never new next nice no not nothing now off often on once one only out over
-    own people person practice practise problem properly put quit reduce regular regularly right
-    see seem set side small someone start stay still stop struggle stuff take tell thing think
-    through thursday time today tomorrow tonight track try tuesday turn twice up use visit way
-    ways wednesday week weekly well whole without wont year
+    able absolutely achieve actual after afternoon again aim all almost already always another
+    anyone around attempt avoid away awful back bad barely before begin best better big bother
+    build cant change check come completely constantly couldnt currently cut daily day definitely
+    develop didnt different doesnt done dont down during easier easily either end enough entire
+    especially ever everyday everyone everything extremely far feel few find finish first fix
+    friday full get give go goal goes good great habit hard hardly hasnt hate havent help hit
+    horrible hour improve increase instead isnt issue keep know last lately learn least leave less
+    let life limit little live long look lose love maintain make manage many master me minute
+    monday month monthly mostly much myself nearly never new next nice no not nothing now off often
+    on once one only out over own people per person pick possible practice practise pretty probably
+    problem properly put quit quite rarely rather real recently reduce regular regularly remember
+    remind reminder right saturday see seem seriously set shouldnt side slightly small someone
+    sometimes soon sort start stay still stop struggle stuff sunday super take tell terrible thing
+    think through thursday till time today tomorrow tonight totally track tracker try tuesday turn
+    twice under up update use usually visit wasnt way ways wear wednesday week weekly well whole
+    without wont wouldnt year yet
   `),
 );
