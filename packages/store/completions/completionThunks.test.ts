@@ -1,6 +1,6 @@
 import { getCompletionCount, listDoneDates } from "@ringlet/domain/completions/completionLog";
-import { getFreshness } from "@ringlet/domain/items/freshness";
-import { buildChore, buildCompletions, buildHabit } from "@ringlet/test/builders";
+import { getFreshnessSummary } from "@ringlet/domain/rooms/freshness";
+import { buildCompletions, buildHabit, buildRoom, buildRoomTask } from "@ringlet/test/builders";
 import { openTestStore } from "@ringlet/test/openTestStore";
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { selectItemStatus } from "../items/itemSelectors";
@@ -99,20 +99,20 @@ describe("the date of a new count", () => {
   });
 
   test("is kept, at freshness 100, when travel moves the device to an earlier date", async () => {
-    const chore = buildChore();
+    const task = buildRoomTask();
     vi.stubEnv("TZ", "Asia/Tokyo");
     const { store, services } = await openTestStore({
-      data: { items: [chore] },
+      data: { items: [task], rooms: [buildRoom()] },
       now: "2027-03-10T09:00+09:00",
     });
-    store.dispatch(incrementTodayCompletion(chore));
+    store.dispatch(incrementTodayCompletion(task));
 
     vi.stubEnv("TZ", "Pacific/Honolulu");
     services.lifecycle.emitChange("active");
 
     const state = store.getState();
     expect(selectToday(state)).toBe("2027-03-09");
-    expect(listDoneDates(selectCompletions(state), chore.id, "2027-03")).toEqual(["2027-03-10"]);
-    expect(getFreshness(selectItemStatus(state, chore.id))).toBe(100);
+    expect(listDoneDates(selectCompletions(state), task.id, "2027-03")).toEqual(["2027-03-10"]);
+    expect(getFreshnessSummary([selectItemStatus(state, task.id)])?.percent).toBe(100);
   });
 });
