@@ -185,14 +185,14 @@ describe("a chore idea", () => {
 
     await pressButton("Save");
 
-    expect(getButton("Put the bins out, Added")).toBeOnTheScreen();
+    expect(getButton("Added, open Put the bins out")).toBeOnTheScreen();
   });
 
   test("opens the chore that was created from it", async () => {
     await openList({ items: [buildChore({ title: "Bin night", sourceIdeaId: "chore-bins" })] });
     await pressButton("Chore ideas");
 
-    await pressButton("Put the bins out, Added");
+    await pressButton("Added, open Put the bins out");
 
     expect(screen.getByRole("heading", { name: "Bin night" })).toBeOnTheScreen();
   });
