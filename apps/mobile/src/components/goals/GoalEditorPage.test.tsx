@@ -152,3 +152,47 @@ describe("editing milestones", () => {
     expect(screen.queryByRole("alert")).toBeNull();
   });
 });
+
+test("Ideas replaces the editor, so Back from the picker returns to the list", async () => {
+  await renderApp();
+  await openSection("Goals");
+  await pressButton("Add goal");
+
+  await pressButton("Ideas");
+  await pressButton("Back");
+
+  expect(screen.getByText("No goals yet")).toBeOnTheScreen();
+});
+
+describe("a goal from an idea", () => {
+  beforeEach(async () => {
+    await renderApp();
+    await openSection("Goals");
+    await pressButton("Ideas");
+    await enterText("Search ideas", "five dinners");
+    await pressButton(/^Cook five dinners by heart, /);
+    await pressControl("checkbox", /^Plan the week’s meals/);
+    await pressButton("Use this idea");
+  });
+
+  test("shows the idea's habit as selected", () => {
+    expect(screen.getByRole("checkbox", { name: /New habit/ })).toBeChecked();
+  });
+
+  test("is saved without a deselected habit", async () => {
+    await pressControl("checkbox", /New habit/);
+
+    await pressButton("Save");
+
+    expect(screen.getByText("0% complete")).toBeOnTheScreen();
+    expect(screen.queryByText("Habits that help")).toBeNull();
+  });
+
+  test("leaves no idea screen under its detail", async () => {
+    await pressButton("Save");
+
+    await pressButton("Back");
+
+    expect(screen.getByRole("heading", { name: "In progress" })).toBeOnTheScreen();
+  });
+});

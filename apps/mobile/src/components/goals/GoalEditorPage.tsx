@@ -14,7 +14,7 @@ export function GoalEditorPage({ navigation, route }: PageProps<"GoalEditor">) {
   const { form, initialDraft, isNew, handleSave } = useGoalEditorPage(route.params);
   const ideasButton = isNew && !route.params?.draft && (
     <TextButton
-      label={t("ideas")}
+      label={t("tabs.Ideas")}
       onPress={() => navigation.replace("IdeaPicker", { kind: "goal" })}
     />
   );

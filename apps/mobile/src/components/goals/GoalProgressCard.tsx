@@ -12,6 +12,7 @@ import { ProgressRing } from "../common/progress/ProgressRing";
 import { CelebrationRipple } from "./CelebrationRipple";
 
 const RING_SIZE = 72;
+const BURST_RADIUS = 56;
 
 export function GoalProgressCard({ status }: { status: GoalStatus }) {
   const { t } = useTranslation("goals");
@@ -36,7 +37,7 @@ export function GoalProgressCard({ status }: { status: GoalStatus }) {
         trackColor={colors.surface}
       >
         <Icon icon={isReached ? Trophy : Flag} hue={goal.hue} size={28} />
-        {isNewlyReached && look === "playful" && <CelebrationBurst radius={RING_SIZE} />}
+        {isNewlyReached && look === "playful" && <CelebrationBurst radius={BURST_RADIUS} />}
         {isNewlyReached && look === "calm" && <CelebrationRipple size={RING_SIZE} color={solid} />}
       </ProgressRing>
       <View className="grow basis-48">

@@ -40,7 +40,7 @@ export function GoalsPage({ navigation }: PageProps<"Goals">) {
       header={
         <StackHeader
           title={t("sections.goals")}
-          action={<TextButton label={t("ideas")} onPress={openIdeas} />}
+          action={<TextButton label={t("tabs.Ideas")} onPress={openIdeas} />}
         />
       }
       footer={
