@@ -1,8 +1,11 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg from "react-native-svg";
 
 export const CANVAS_WIDTH = 360;
+
+const COMPACT_WIDTH = 288;
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 760;
 
 type IllustrationCanvasProps = {
   /** In the units of the view box, which is `CANVAS_WIDTH` wide. */
@@ -13,13 +16,16 @@ type IllustrationCanvasProps = {
   overlay?: ReactNode;
 };
 
-/** A decorative drawing that scales down to the available width. */
+/** A decorative drawing that scales down to the available width, and on a short screen. */
 export function IllustrationCanvas({ height, children, overlay }: IllustrationCanvasProps) {
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
+  const maxWidth = isCompact ? COMPACT_WIDTH : CANVAS_WIDTH;
+
   return (
     <View
       aria-hidden
       className="w-full items-center justify-center"
-      style={{ maxWidth: CANVAS_WIDTH, aspectRatio: CANVAS_WIDTH / height }}
+      style={{ maxWidth, aspectRatio: CANVAS_WIDTH / height }}
     >
       <Svg
         width="100%"

@@ -1,9 +1,11 @@
 import { createMemoryStorage } from "@ringlet/dev/fakes/createMemoryStorage";
 import { EASY_START_IDEAS } from "@ringlet/ideas/starterPacks";
+import { EMPTY_USER_DATA, userDataReplaced } from "@ringlet/store/userData";
 import { openRootTab, openSettings, pressButton, pressControl } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
+import { Provider } from "react-redux";
 
 const STEP_TITLES = [
   "Welcome to Ringlet",
@@ -59,6 +61,17 @@ test("the launch after Skip opens Today", async () => {
   await app.restartApp();
 
   expect(getHeading("Today")).toBeOnTheScreen();
+});
+
+test("onboarding restarts at its first step when the user data is reset", async () => {
+  await renderFreshInstall("Start small");
+  await pressButton("Start easy");
+  await openSettings();
+  const { store } = screen.UNSAFE_getByType(Provider).props;
+
+  await act(async () => store.dispatch(userDataReplaced(EMPTY_USER_DATA)));
+
+  expect(getHeading("Welcome to Ringlet")).toBeOnTheScreen();
 });
 
 test("a sample ring is checked without storing a completion", async () => {

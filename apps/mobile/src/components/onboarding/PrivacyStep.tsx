@@ -23,7 +23,7 @@ export function PrivacyStep() {
         <PhoneIllustration />
         <View className="flex-row flex-wrap justify-center gap-3">
           {GUARANTEES.map(({ id, icon, hue }) => (
-            <View key={id} className="min-w-20 items-center gap-1.5">
+            <View key={id} className="min-w-[88px] items-center gap-1.5">
               <IconTile icon={icon} hue={hue} />
               <AppText variant="control">{t(`privacy.${id}`)}</AppText>
             </View>

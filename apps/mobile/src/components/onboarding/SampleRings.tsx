@@ -25,7 +25,7 @@ export function SampleRings({ items }: { items: SampleItem[] }) {
           <ProgressRing
             progress={isDone ? 1 : OUTER_PARTIAL_PROGRESS - index * PARTIAL_PROGRESS_STEP}
             size={OUTER_DIAMETER - index * DIAMETER_STEP}
-            strokeWidth={3 * ringStrokeWidth}
+            strokeWidth={ringStrokeWidth + 7}
             color={index === 0 ? colors.accent : hues[hue].solid}
             trackColor={hues[hue].tint}
           />

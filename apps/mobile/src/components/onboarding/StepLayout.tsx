@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Button } from "../common/controls/Button";
 import { IconButton } from "../common/controls/IconButton";
 import { TextButton } from "../common/controls/TextButton";
+import { AppText } from "../common/display/AppText";
 import { Screen } from "../common/layout/Screen";
 import { StepIndicator } from "./StepIndicator";
 
@@ -49,7 +50,9 @@ export function StepLayout({
     .runOnJS(true)
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .failOffsetY([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
-    .onStart(({ velocityX }) => openAdjacentStep(velocityX < 0 ? 1 : -1));
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && translationX !== 0) openAdjacentStep(translationX < 0 ? 1 : -1);
+    });
 
   const header = (
     <View className="flex-row items-center px-3.5 pt-2 pb-1">
@@ -68,10 +71,19 @@ export function StepLayout({
       </View>
     </View>
   );
-  const nextButton = <Button label={t("next")} onPress={() => openAdjacentStep(1)} />;
+  const nextStepFooter = (
+    <>
+      {isFirstStep && (
+        <AppText variant="caption" tone="textSecondary" className="text-center">
+          {t("welcome.note")}
+        </AppText>
+      )}
+      <Button label={t("next")} onPress={() => openAdjacentStep(1)} />
+    </>
+  );
 
   return (
-    <Screen header={header} footer={isLastStep ? lastStepFooter : nextButton}>
+    <Screen header={header} footer={isLastStep ? lastStepFooter : nextStepFooter}>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} className="flex-1">
           {children}

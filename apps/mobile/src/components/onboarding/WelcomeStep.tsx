@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useTheme } from "../../theme/ThemeScope";
-import { AppText } from "../common/display/AppText";
 import { Card } from "../common/layout/Card";
 import { LandscapeIllustration } from "./LandscapeIllustration";
 import { SampleItemRow } from "./SampleItemRow";
@@ -35,9 +34,6 @@ export function WelcomeStep() {
           ))}
         </View>
       </View>
-      <AppText variant="caption" tone="textSecondary" className="text-center">
-        {t("welcome.note")}
-      </AppText>
     </StepContent>
   );
 }

@@ -10,7 +10,7 @@ export type OnboardingPageProps = {
 };
 
 export function useOnboardingPage({ onComplete }: OnboardingPageProps) {
-  const { t } = useTranslation("onboarding");
+  const { t } = useTranslation("rooms");
   const dispatch = useAppDispatch();
   const [selectedOptions, setSelectedOptions] = useState<StarterOption[]>([]);
 
@@ -26,7 +26,7 @@ export function useOnboardingPage({ onComplete }: OnboardingPageProps) {
     const habitIdeas = selectedOptions.filter((option) => option.kind === "habit");
     const rooms = selectedOptions
       .filter((option) => option.kind === "room")
-      .map(({ id: type }) => ({ type, name: t(`roomNames.${type}`) }));
+      .map(({ id: type }) => ({ type, name: t(`types.${type}`) }));
     onComplete("Today");
     dispatch(completeOnboarding({ habitIdeas, rooms }));
   }

@@ -10,7 +10,7 @@ import type { RowContentProps } from "../common/lists/ListRow";
 
 /** Returns a function that describes the habit or room that a starter option creates. */
 export function useOptionContent(): (option: StarterOption) => RowContentProps {
-  const { t } = useTranslation("onboarding");
+  const { t } = useTranslation(["onboarding", "rooms"]);
   const formatters = useFormatters();
 
   return (option) => {
@@ -18,7 +18,7 @@ export function useOptionContent(): (option: StarterOption) => RowContentProps {
       return {
         icon: ITEM_ICONS[ROOM_ICON_NAMES[option.id]],
         hue: ROOM_HUE,
-        title: t(`roomNames.${option.id}`),
+        title: t(`rooms:types.${option.id}`),
         subtitle: t("starter.roomTasks", { count: ROOM_CHECKLISTS[option.id].essential.length }),
       };
     }

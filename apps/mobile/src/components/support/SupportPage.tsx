@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../common/display/AppText";
-import { Banner } from "../common/display/Banner";
 import { Screen } from "../common/layout/Screen";
 import { ScrollContent } from "../common/layout/ScrollContent";
 import { StackHeader } from "../common/layout/StackHeader";
@@ -26,7 +25,9 @@ export function SupportPage() {
         </View>
         <RegionPicker value={region} onChange={setRegion} />
         <RegionContacts region={region} />
-        <Banner message={t("accuracyNote")} />
+        <AppText variant="caption" tone="textSecondary" className="px-0.5">
+          {t("accuracyNote")}
+        </AppText>
       </ScrollContent>
     </Screen>
   );
