@@ -28,6 +28,10 @@ export async function createFaultyStorage(data?: UserDataOverrides) {
     ...storage,
     faults,
     mutatedKeys,
+    async clear() {
+      recordMutation("*");
+      storage.values.clear();
+    },
     async multiGet(keys: readonly string[]) {
       if (faults.isReadRejected) throw new Error("isReadRejected is set");
       if (faults.readDelayMs > 0) {

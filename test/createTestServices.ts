@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { createMemorySecretStorage } from "@ringlet/dev/fakes/createMemorySecretStorage";
 import { createMemoryStorage } from "@ringlet/dev/fakes/createMemoryStorage";
 import type { LifecycleState } from "@ringlet/platform/appLifecycle";
 import type { DeviceSettings } from "@ringlet/platform/deviceSettings";
@@ -26,10 +27,24 @@ function createFakeLifecycle() {
   };
 }
 
+function createFakeWakeLock() {
+  const wakeLock = {
+    isHeld: false,
+    acquire() {
+      wakeLock.isHeld = true;
+      return () => {
+        wakeLock.isHeld = false;
+      };
+    },
+  };
+  return wakeLock;
+}
+
 /** In-memory services that record their calls. The clock follows the test runner's fake timers. */
 export function createTestServices() {
   const playedEffects: HapticEffect[] = [];
   const openedUrls: string[] = [];
+  const sharedTexts: string[] = [];
 
   const services = {
     clock: { getTimestamp: () => Date.now() },
@@ -45,7 +60,10 @@ export function createTestServices() {
       playEffect: (effect: HapticEffect) => void playedEffects.push(effect),
     },
     lifecycle: createFakeLifecycle(),
+    secretStorage: createMemorySecretStorage(),
+    shareSheet: { sharedTexts, shareText: async (text: string) => void sharedTexts.push(text) },
     storage: createMemoryStorage(),
+    wakeLock: createFakeWakeLock(),
   };
   return services satisfies Services;
 }

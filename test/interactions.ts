@@ -21,6 +21,16 @@ export async function pressButton(name: Name) {
   await pressControl("button", name);
 }
 
+/** Both presses arrive before the screen has rendered again. */
+export async function pressButtonTwice(name: Name) {
+  const button = screen.getByRole("button", { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushPendingWork();
+}
+
 export async function enterText(label: Name, text: string) {
   await fireEventAsync(screen.getByLabelText(label), "changeText", text);
 }

@@ -1,13 +1,17 @@
 import "./preview.css";
 import type { AppServices } from "@ringlet/mobile/src/hooks/useServices";
 import { v4 as createUuid } from "uuid";
+import { createMemorySecretStorage } from "../fakes/createMemorySecretStorage";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { browserLifecycle } from "./browserLifecycle";
+import { browserSecretStorage } from "./browserSecretStorage";
 import { createBrowserDeviceSettings } from "./createBrowserDeviceSettings";
 import { createPreviewStorage } from "./createPreviewStorage";
 
 /** `parameters` is the preview's query string; docs/development.md lists its keys. */
 export function createBrowserServices(parameters: URLSearchParams): AppServices {
+  const isInMemory = parameters.has("scenario") || parameters.has("importPath");
+
   return {
     clock: { getTimestamp: () => Date.now() },
     createId: () => createUuid(),
@@ -19,6 +23,9 @@ export function createBrowserServices(parameters: URLSearchParams): AppServices 
     },
     haptics: { playEffect: () => {} },
     lifecycle: browserLifecycle,
+    secretStorage: isInMemory ? createMemorySecretStorage() : browserSecretStorage,
+    shareSheet: { shareText: async (text) => window.alert(text) },
     storage: createPreviewStorage(parameters),
+    wakeLock: { acquire: () => () => {} },
   };
 }

@@ -1,9 +1,10 @@
 import type { KeyValueStorage } from "@ringlet/platform/keyValueStorage";
-import { delMany, getMany, keys as listKeys, setMany } from "idb-keyval";
+import { clear, delMany, getMany, keys as listKeys, setMany } from "idb-keyval";
 import { createSeededStorage } from "../fakes/createSeededStorage";
 import { createScenarioData, scenarioNameSchema } from "../scenarios/createScenarioData";
 
 const indexedDbStorage: KeyValueStorage = {
+  clear: () => clear(),
   getAllKeys: () => listKeys<string>(),
   async multiGet(keys) {
     const values = await getMany<string | undefined>([...keys]);

@@ -5,6 +5,7 @@ export type MemoryStorage = KeyValueStorage & { values: Map<string, string> };
 export function createMemoryStorage(values = new Map<string, string>()): MemoryStorage {
   return {
     values,
+    clear: async () => values.clear(),
     getAllKeys: async () => [...values.keys()],
     multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
     async multiSet(entries) {

@@ -9,6 +9,7 @@ export function createSeededStorage(data: UserData | Promise<UserData>): MemoryS
 
   return {
     values: storage.values,
+    clear: () => seeding.then(() => storage.clear()),
     getAllKeys: () => seeding.then(() => storage.getAllKeys()),
     multiGet: (keys) => seeding.then(() => storage.multiGet(keys)),
     multiSet: (entries) => seeding.then(() => storage.multiSet(entries)),

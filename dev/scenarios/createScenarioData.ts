@@ -1,13 +1,18 @@
 import { EMPTY_USER_DATA, type UserData } from "@ringlet/store/userData";
 import { z } from "zod";
+import { generateCheckIns } from "./generateCheckIns";
 import { generateCompletions } from "./generateCompletions";
+import { generateFasts } from "./generateFasts";
+import { generateFocusSessions } from "./generateFocusSessions";
 import { generateGoals } from "./generateGoals";
 import { generateItems } from "./generateItems";
+import { generateTrackers } from "./generateTrackers";
+import { generateWins } from "./generateWins";
 import { createScenarioContext, type ScenarioOptions } from "./scenarioContext";
 
 export const scenarioNameSchema = z.enum(["empty", "sample", "ten-years"]);
 
-const DAY_COUNTS = { sample: 150, "ten-years": 3653 };
+export const SCENARIO_DAY_COUNTS = { sample: 150, "ten-years": 3653 };
 const DEFAULT_SEED = 1;
 
 export const ONBOARDED_USER_DATA: UserData = {
@@ -16,7 +21,16 @@ export const ONBOARDED_USER_DATA: UserData = {
 };
 
 /** Each generator receives the data so far, and returns the slices that it replaces. */
-const GENERATORS = [generateItems, generateCompletions, generateGoals];
+const GENERATORS = [
+  generateItems,
+  generateCompletions,
+  generateGoals,
+  generateFocusSessions,
+  generateWins,
+  generateTrackers,
+  generateCheckIns,
+  generateFasts,
+];
 
 export function generateUserData(options: ScenarioOptions): UserData {
   const context = createScenarioContext(options);
@@ -32,5 +46,5 @@ export function createScenarioData(
   now: number,
 ): UserData {
   if (name === "empty") return ONBOARDED_USER_DATA;
-  return generateUserData({ now, dayCount: DAY_COUNTS[name], seed: DEFAULT_SEED });
+  return generateUserData({ now, dayCount: SCENARIO_DAY_COUNTS[name], seed: DEFAULT_SEED });
 }

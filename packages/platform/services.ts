@@ -4,6 +4,9 @@ import type { DeviceSettings } from "./deviceSettings";
 import type { ExternalLinks } from "./externalLinks";
 import type { Haptics } from "./haptics";
 import type { KeyValueStorage } from "./keyValueStorage";
+import type { SecretStorage } from "./secretStorage";
+import type { ShareSheet } from "./shareSheet";
+import type { WakeLock } from "./wakeLock";
 
 /** Everything that the app needs from the device. Each entry point supplies an implementation. */
 export type Services = {
@@ -13,5 +16,8 @@ export type Services = {
   externalLinks: ExternalLinks;
   haptics: Haptics;
   lifecycle: AppLifecycle;
+  secretStorage: SecretStorage;
+  shareSheet: ShareSheet;
   storage: KeyValueStorage;
+  wakeLock: WakeLock;
 };

@@ -2,7 +2,8 @@ import { type CompletionLog, getCompletionCount } from "../completions/completio
 import type { LocalDate } from "../dates/localDate";
 import { getExpectedProgress, getPeriodProgress, isScheduledOn } from "../habits/habitProgress";
 import type { Habit } from "../habits/habitSchema";
-import { addInterval, getInterval, getLastDoneDate } from "./intervalSchedule";
+import { getDueDate } from "./dueDate";
+import { getInterval, getLastDoneDate } from "./intervalSchedule";
 import { type CompletableItem, type IntervalItem, isItemActive } from "./itemSchema";
 
 /**
@@ -67,7 +68,7 @@ function getIntervalStatus(
 ): IntervalStatus {
   const count = getCompletionCount(completions, item.id, date);
   const lastDoneDate = getLastDoneDate(item, completions);
-  const dueDate = lastDoneDate === null ? date : addInterval(lastDoneDate, getInterval(item));
+  const dueDate = getDueDate(lastDoneDate, getInterval(item), date);
   const state = getDayState(isItemActive(item) && dueDate <= date, count);
   return { type: "interval", item, date, state, count, isOptional: false, lastDoneDate, dueDate };
 }

@@ -1,23 +1,34 @@
 import { milestoneSchema } from "@ringlet/domain/goals/milestoneSchema";
 import { itemSchema } from "@ringlet/domain/items/itemSchema";
 import { roomSchema } from "@ringlet/domain/rooms/roomSchema";
+import { deviceStateSchema } from "@ringlet/domain/settings/deviceStateSchema";
 import { settingsSchema } from "@ringlet/domain/settings/settingsSchema";
+import { trackerSchema } from "@ringlet/domain/trackers/trackerSchema";
 import { z } from "zod";
 import type { UserData } from "../userData";
 import type { Rows } from "./storageLayout";
 
 /** The slices that are stored as one row each and validated on load. */
 const singleRowSlicesSchema = z.object({
+  deviceState: deviceStateSchema.prefault({}),
   items: z.record(z.string(), itemSchema).default({}),
   milestones: z.record(z.string(), milestoneSchema).default({}),
   rooms: z.record(z.string(), roomSchema).default({}),
   settings: settingsSchema.prefault({}),
+  trackers: z.record(z.string(), trackerSchema).default({}),
 });
 
 const SINGLE_ROW_SLICE_NAMES = singleRowSlicesSchema.keyof().options;
 
 /** The slices that are stored as one row per month. Validating these would dominate a load. */
-const LOG_NAMES = ["completions"] as const;
+const LOG_NAMES = [
+  "checkIns",
+  "completions",
+  "fasts",
+  "focusSessions",
+  "trackerSteps",
+  "wins",
+] as const;
 
 type Logs = Pick<UserData, (typeof LOG_NAMES)[number]>;
 

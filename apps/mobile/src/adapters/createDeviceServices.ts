@@ -6,6 +6,9 @@ import { DateTimePicker } from "./DateTimePicker";
 import { createDeviceSettings } from "./deviceSettings";
 import { externalLinks } from "./externalLinks";
 import { haptics } from "./haptics";
+import { secretStorage } from "./secretStorage";
+import { shareSheet } from "./shareSheet";
+import { wakeLock } from "./wakeLock";
 
 export function createDeviceServices(): AppServices {
   return {
@@ -16,6 +19,9 @@ export function createDeviceServices(): AppServices {
     externalLinks,
     haptics,
     lifecycle: appLifecycle,
+    secretStorage,
+    shareSheet,
     storage: AsyncStorage,
+    wakeLock,
   };
 }

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { LucideIcon } from "lucide-react-native";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
@@ -13,6 +14,7 @@ const TAB_ICONS: Record<keyof RootTabParamList, LucideIcon> = {
   Today: CircleCheckBig,
   Home: LayoutGrid,
   Ideas: Lightbulb,
+  Year: CalendarDays,
 };
 
 export function RootTabBar({ state, navigation, insets }: BottomTabBarProps) {

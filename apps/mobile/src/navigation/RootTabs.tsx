@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { HomePage } from "../components/home/HomePage";
 import { IdeasPage } from "../components/ideas/IdeasPage";
 import { TodayPage } from "../components/today/TodayPage";
+import { YearPage } from "../components/year/YearPage";
 import { RootTabBar } from "./RootTabBar";
 import type { RootTabParamList } from "./routes";
 
@@ -16,6 +17,7 @@ export function RootTabs() {
       <Tabs.Screen name="Today" component={TodayPage} />
       <Tabs.Screen name="Home" component={HomePage} />
       <Tabs.Screen name="Ideas" component={IdeasPage} />
+      <Tabs.Screen name="Year" component={YearPage} />
     </Tabs.Navigator>
   );
 }

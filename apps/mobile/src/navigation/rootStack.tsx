@@ -1,4 +1,15 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { AppLockPage } from "../components/appLock/AppLockPage";
+import { BackupPage } from "../components/backup/BackupPage";
+import { CheckInPage } from "../components/checkIns/CheckInPage";
+import { DataTransferPage } from "../components/dataTransfer/DataTransferPage";
+import { PassphrasePage } from "../components/dataTransfer/PassphrasePage";
+import { FastEditorPage } from "../components/fasting/FastEditorPage";
+import { FastingPage } from "../components/fasting/FastingPage";
+import { FocusHistoryPage } from "../components/focus/FocusHistoryPage";
+import { FocusPage } from "../components/focus/FocusPage";
+import { FocusSessionEditorPage } from "../components/focus/FocusSessionEditorPage";
+import { FocusSettingsPage } from "../components/focus/FocusSettingsPage";
 import { GoalDetailPage } from "../components/goals/GoalDetailPage";
 import { GoalEditorPage } from "../components/goals/GoalEditorPage";
 import { GoalsPage } from "../components/goals/GoalsPage";
@@ -17,12 +28,20 @@ import { ChoreEditorPage } from "../components/recurringItems/ChoreEditorPage";
 import { ChoreIdeasPage } from "../components/recurringItems/ChoreIdeasPage";
 import { PersonEditorPage } from "../components/recurringItems/PersonEditorPage";
 import { RecurringItemsPage } from "../components/recurringItems/RecurringItemsPage";
+import { RemindersPage } from "../components/reminders/RemindersPage";
 import { RoomDetailPage } from "../components/rooms/RoomDetailPage";
 import { RoomEditorPage } from "../components/rooms/RoomEditorPage";
 import { RoomsPage } from "../components/rooms/RoomsPage";
 import { RoomTaskEditorPage } from "../components/rooms/RoomTaskEditorPage";
+import { PrivacyPage } from "../components/settings/PrivacyPage";
 import { SettingsPage } from "../components/settings/SettingsPage";
 import { SupportPage } from "../components/support/SupportPage";
+import { TrackerDetailPage } from "../components/trackers/TrackerDetailPage";
+import { TrackerEditorPage } from "../components/trackers/TrackerEditorPage";
+import { TrackerStepEditorPage } from "../components/trackers/TrackerStepEditorPage";
+import { TrackersPage } from "../components/trackers/TrackersPage";
+import { WinEditorPage } from "../components/wins/WinEditorPage";
+import { WinsPage } from "../components/wins/WinsPage";
 import type { RootStackParamList } from "./routes";
 
 export const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -33,6 +52,12 @@ export const PUSHED_SCREENS = (
     <Stack.Screen name="Settings" component={SettingsPage} />
     <Stack.Screen name="Tour" component={TourPage} />
     <Stack.Screen name="Support" component={SupportPage} />
+    <Stack.Screen name="Privacy" component={PrivacyPage} />
+    <Stack.Screen name="Reminders" component={RemindersPage} />
+    <Stack.Screen name="AppLock" component={AppLockPage} />
+    <Stack.Screen name="DataTransfer" component={DataTransferPage} />
+    <Stack.Screen name="Passphrase" component={PassphrasePage} />
+    <Stack.Screen name="Backup" component={BackupPage} />
 
     <Stack.Screen name="Habits" component={HabitsPage} />
     <Stack.Screen name="HabitOrder" component={HabitOrderPage} />
@@ -58,5 +83,23 @@ export const PUSHED_SCREENS = (
     <Stack.Screen name="IdeaCollection" component={IdeaCollectionPage} />
     <Stack.Screen name="HabitIdea" component={HabitIdeaPage} />
     <Stack.Screen name="GoalIdea" component={GoalIdeaPage} />
+
+    <Stack.Screen name="Focus" component={FocusPage} />
+    <Stack.Screen name="FocusSettings" component={FocusSettingsPage} />
+    <Stack.Screen name="FocusHistory" component={FocusHistoryPage} />
+    <Stack.Screen name="FocusSessionEditor" component={FocusSessionEditorPage} />
+
+    <Stack.Screen name="Wins" component={WinsPage} />
+    <Stack.Screen name="WinEditor" component={WinEditorPage} />
+
+    <Stack.Screen name="Trackers" component={TrackersPage} />
+    <Stack.Screen name="TrackerDetail" component={TrackerDetailPage} />
+    <Stack.Screen name="TrackerEditor" component={TrackerEditorPage} />
+    <Stack.Screen name="TrackerStepEditor" component={TrackerStepEditorPage} />
+
+    <Stack.Screen name="CheckIn" component={CheckInPage} />
+
+    <Stack.Screen name="Fasting" component={FastingPage} />
+    <Stack.Screen name="FastEditor" component={FastEditorPage} />
   </>
 );

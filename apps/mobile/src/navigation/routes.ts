@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { LocalDate } from "@ringlet/domain/dates/localDate";
 import type { GoalTemplate } from "@ringlet/domain/goals/goalTemplate";
 import type { HabitDraft } from "@ringlet/domain/habits/habitSchema";
 
@@ -7,6 +8,7 @@ export type RootTabParamList = {
   Today: undefined;
   Home: undefined;
   Ideas: undefined;
+  Year: undefined;
 };
 
 /** An editor without an id creates a record. `draft` fills in its fields. */
@@ -16,6 +18,12 @@ export type RootStackParamList = {
   Settings: undefined;
   Tour: undefined;
   Support: undefined;
+  Privacy: undefined;
+  Reminders: undefined;
+  AppLock: undefined;
+  DataTransfer: undefined;
+  Passphrase: undefined;
+  Backup: undefined;
 
   Habits: undefined;
   HabitOrder: undefined;
@@ -41,6 +49,24 @@ export type RootStackParamList = {
   IdeaCollection: { collectionId: string };
   HabitIdea: { ideaId: string };
   GoalIdea: { ideaId: string };
+
+  Focus: undefined;
+  FocusSettings: undefined;
+  FocusHistory: undefined;
+  FocusSessionEditor: { sessionId: string };
+
+  Wins: undefined;
+  WinEditor: { winId: string };
+
+  Trackers: undefined;
+  TrackerDetail: { trackerId: string };
+  TrackerEditor: { trackerId?: string } | undefined;
+  TrackerStepEditor: { trackerId: string; stepId?: string };
+
+  CheckIn: { date?: LocalDate } | undefined;
+
+  Fasting: undefined;
+  FastEditor: { fastId?: string } | undefined;
 };
 
 export type PageProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

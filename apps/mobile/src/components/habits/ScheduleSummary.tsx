@@ -5,13 +5,10 @@ import {
   MAX_HABIT_TARGET,
 } from "@ringlet/domain/habits/habitSchema";
 import { describeSchedule } from "@ringlet/i18n/describeSchedule";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters";
-import { AppText } from "../common/display/AppText";
 import { Banner } from "../common/display/Banner";
-import { Icon } from "../common/display/Icon";
+import { ScheduleText } from "../common/display/ScheduleText";
 
 type ScheduleSummaryProps = { schedule: HabitSchedule; onTargetChange(target: number): void };
 
@@ -26,12 +23,7 @@ export function ScheduleSummary({ schedule, onTargetChange }: ScheduleSummaryPro
 
   return (
     <>
-      <View className="flex-row items-center gap-3 rounded-field bg-muted px-4 py-3">
-        <Icon icon={CalendarDays} tone="accentText" />
-        <AppText aria-live="polite" variant="control" className="flex-1">
-          {describeSchedule(schedule, formatters)}
-        </AppText>
-      </View>
+      <ScheduleText text={describeSchedule(schedule, formatters)} />
       {issue && (
         <Banner
           message={t(`editor.targetIssue.${issue.reason}`, { limit: MAX_HABIT_TARGET })}

@@ -11,10 +11,16 @@ import { Grid } from "../common/layout/Grid";
 import { Screen } from "../common/layout/Screen";
 import { ScrollContent } from "../common/layout/ScrollContent";
 import { TabHeader } from "../common/layout/TabHeader";
+import { CheckInCard } from "./CheckInCard";
+import { FastingCard } from "./FastingCard";
+import { FocusCard } from "./FocusCard";
 import { GoalsCard } from "./GoalsCard";
 import { HabitsCard } from "./HabitsCard";
 import { RecurringItemsCard } from "./RecurringItemsCard";
 import { RoomsCard } from "./RoomsCard";
+import { TrackersCard } from "./TrackersCard";
+import { WinsCard } from "./WinsCard";
+import { YearCard } from "./YearCard";
 
 export function HomePage() {
   const { t } = useTranslation("home");
@@ -46,7 +52,13 @@ export function HomePage() {
           <HabitsCard />
           <GoalsCard />
           <RoomsCard />
+          <FocusCard />
+          <WinsCard />
+          <TrackersCard />
           <RecurringItemsCard />
+          <CheckInCard />
+          <FastingCard />
+          <YearCard />
         </Grid>
       </ScrollContent>
     </Screen>

@@ -5,7 +5,14 @@ import { Screen } from "../common/layout/Screen";
 import { ScrollContent } from "../common/layout/ScrollContent";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { StackHeader } from "../common/layout/StackHeader";
+import { RowGroup } from "../common/lists/RowGroup";
+import { AppLockRow } from "./AppLockRow";
+import { BackupRow } from "./BackupRow";
+import { DataTransferRow } from "./DataTransferRow";
+import { DeleteAllDataButton } from "./DeleteAllDataButton";
 import { HelpGroup } from "./HelpGroup";
+import { PrivacyRow } from "./PrivacyRow";
+import { RemindersRow } from "./RemindersRow";
 
 export function SettingsPage() {
   const { t } = useTranslation("settings");
@@ -15,7 +22,18 @@ export function SettingsPage() {
       <ScrollContent>
         <SectionHeading title={t("look.title")} />
         <LookPicker />
+        <RowGroup>
+          <RemindersRow />
+          <AppLockRow />
+        </RowGroup>
+        <SectionHeading title={t("dataTitle")} />
+        <RowGroup>
+          <DataTransferRow />
+          <BackupRow />
+          <PrivacyRow />
+        </RowGroup>
         <HelpGroup />
+        <DeleteAllDataButton />
         <AppText variant="caption" tone="textSecondary" className="mt-3 text-center">
           {t("about")}
         </AppText>

@@ -1,4 +1,3 @@
-import { resetDatabase } from "@ringlet/store/persistence/snapshotWriter";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../hooks/useServices";
@@ -21,7 +20,7 @@ export function useRecoveryPage(reload: () => Promise<boolean>) {
 
   async function resetAndReload() {
     try {
-      await resetDatabase(storage);
+      await storage.clear();
     } catch {
       return false;
     }

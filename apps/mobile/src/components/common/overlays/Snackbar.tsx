@@ -28,7 +28,7 @@ export function Snackbar() {
         variant="caption"
         tone="background"
         numberOfLines={2}
-        className="grow basis-40 px-2.5 py-3.5"
+        className="my-3.5 grow basis-40 px-2.5"
       >
         {content.message}
       </AppText>

@@ -1,0 +1,3 @@
+export function AppLockPage() {
+  return null;
+}

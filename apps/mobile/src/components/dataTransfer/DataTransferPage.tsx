@@ -1,0 +1,3 @@
+export function DataTransferPage() {
+  return null;
+}

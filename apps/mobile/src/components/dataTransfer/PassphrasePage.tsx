@@ -1,0 +1,3 @@
+export function PassphrasePage() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FastingPage() {
+  return null;
+}

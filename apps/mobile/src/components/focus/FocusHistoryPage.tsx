@@ -1,0 +1,3 @@
+export function FocusHistoryPage() {
+  return null;
+}

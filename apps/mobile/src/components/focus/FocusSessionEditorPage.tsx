@@ -1,0 +1,3 @@
+export function FocusSessionEditorPage() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FocusSettingsPage() {
+  return null;
+}

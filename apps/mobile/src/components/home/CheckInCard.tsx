@@ -1,0 +1,3 @@
+export function CheckInCard() {
+  return null;
+}

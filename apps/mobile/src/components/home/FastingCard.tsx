@@ -1,0 +1,3 @@
+export function FastingCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FocusCard() {
+  return null;
+}

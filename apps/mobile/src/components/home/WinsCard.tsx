@@ -1,0 +1,3 @@
+export function WinsCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function YearCard() {
+  return null;
+}

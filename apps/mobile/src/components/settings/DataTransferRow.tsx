@@ -1,0 +1,3 @@
+export function DataTransferRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeleteAllDataButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PrivacyRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RemindersRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrackerDetailPage() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrackerEditorPage() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrackerStepEditorPage() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrackersPage() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WinEditorPage() {
+  return null;
+}

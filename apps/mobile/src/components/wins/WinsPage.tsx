@@ -1,0 +1,3 @@
+export function WinsPage() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { UserData } from "@ringlet/store/userData";
+
+export function generateFocusSessions(): Partial<UserData> {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from "../support/screenDefinition";
+
+export const DATA_TRANSFER_SCREENS: ScreenDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from "../support/screenDefinition";
+
+export const TRACKER_SCREENS: ScreenDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from "../support/screenDefinition";
+
+export const WIN_SCREENS: ScreenDefinition[] = [];

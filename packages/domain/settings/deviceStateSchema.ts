@@ -1,0 +1,11 @@
+import { z } from "zod";
+import { dateTimeSchema } from "../records/fieldSchemas";
+
+/** Stored state that belongs to this phone, and is neither exported nor imported. */
+export const deviceStateSchema = z.object({
+  lastExportAt: dateTimeSchema.nullable().default(null),
+  lastBackupAt: dateTimeSchema.nullable().default(null),
+  /** Widget actions that have been applied, but may still be in the widget's queue. */
+  appliedWidgetActionIds: z.array(z.string()).default([]),
+});
+export type DeviceState = z.infer<typeof deviceStateSchema>;
