@@ -10,6 +10,7 @@ export type TestServices = ReturnType<typeof createTestServices>;
 
 export const TEST_DEVICE_SETTINGS: DeviceSettings = {
   getLocale: () => ({ languageTag: "en-GB", regionCode: "GB", uses24HourClock: true }),
+  getCurrencySymbol: () => "£",
   getFontScale: () => 1,
   isScreenReaderEnabled: async () => false,
 };

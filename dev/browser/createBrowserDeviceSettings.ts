@@ -12,6 +12,8 @@ export function createBrowserDeviceSettings(fontScale: number): DeviceSettings {
 
   return {
     getLocale: () => locale,
+    // A browser has no API for the currency of a region.
+    getCurrencySymbol: () => "£",
     getFontScale: () => fontScale,
     isScreenReaderEnabled: async () => false,
   };

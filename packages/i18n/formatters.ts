@@ -34,6 +34,10 @@ export function getFormatters(locale: LocaleOptions): Formatters {
 function createFormatters({ languageTag, uses24HourClock }: LocaleOptions) {
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
   const numberFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 2 });
+  const fixedPointFormat = new Intl.NumberFormat(languageTag, {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  });
 
   // The values are already local, so they are formatted in UTC. Periods are Gregorian in every locale.
   function formatUtc(
@@ -74,5 +78,10 @@ function createFormatters({ languageTag, uses24HourClock }: LocaleOptions) {
     return numberFormat.format(value);
   }
 
-  return { formatDate, formatShortDate, formatWeekday, formatTime, formatNumber };
+  /** "12" or "12.50", without a currency symbol. */
+  function formatMoney(value: number): string {
+    return (Number.isInteger(value) ? numberFormat : fixedPointFormat).format(value);
+  }
+
+  return { formatDate, formatShortDate, formatWeekday, formatTime, formatNumber, formatMoney };
 }

@@ -9,6 +9,8 @@ export type DeviceLocale = {
 
 export type DeviceSettings = {
   getLocale(): DeviceLocale;
+  /** Returns the symbol of the region's currency, such as `£` or `zł`, or null if it has none. */
+  getCurrencySymbol(): string | null;
   /** Returns the system text size multiplier; 1 is the default size. */
   getFontScale(): number;
   isScreenReaderEnabled(): Promise<boolean>;

@@ -17,6 +17,7 @@ export function createDeviceSettings(): DeviceSettings {
 
   return {
     getLocale: () => locale,
+    getCurrencySymbol: () => getLocales()[0].currencySymbol,
     getFontScale: () => PixelRatio.getFontScale(),
     isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   };

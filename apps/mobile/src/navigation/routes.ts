@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { LocalDate } from "@ringlet/domain/dates/localDate";
 import type { GoalTemplate } from "@ringlet/domain/goals/goalTemplate";
 import type { HabitDraft } from "@ringlet/domain/habits/habitSchema";
+import type { TrackerType } from "@ringlet/domain/trackers/trackerSchema";
 
 export type RootTabParamList = {
   Today: undefined;
@@ -60,7 +61,7 @@ export type RootStackParamList = {
 
   Trackers: undefined;
   TrackerDetail: { trackerId: string };
-  TrackerEditor: { trackerId?: string } | undefined;
+  TrackerEditor: { trackerId?: string; type?: TrackerType } | undefined;
   TrackerStepEditor: { trackerId: string; stepId?: string };
 
   CheckIn: { date?: LocalDate } | undefined;

@@ -8,8 +8,8 @@ import { useTheme } from "../../theme/ThemeScope";
 import { AppText } from "../common/display/AppText";
 import { Icon } from "../common/display/Icon";
 import { CelebrationBurst } from "../common/progress/CelebrationBurst";
+import { CelebrationRipple } from "../common/progress/CelebrationRipple";
 import { ProgressRing } from "../common/progress/ProgressRing";
-import { CelebrationRipple } from "./CelebrationRipple";
 
 const RING_SIZE = 72;
 const BURST_RADIUS = 56;
