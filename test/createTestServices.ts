@@ -5,6 +5,8 @@ import type { LifecycleState } from "@ringlet/platform/appLifecycle";
 import type { DeviceSettings } from "@ringlet/platform/deviceSettings";
 import type { HapticEffect } from "@ringlet/platform/haptics";
 import type { Services } from "@ringlet/platform/services";
+import { createFakeFileTransfer } from "./createFakeFileTransfer";
+import { nodeCryptoProvider } from "./nodeCryptoProvider";
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -50,12 +52,14 @@ export function createTestServices() {
   const services = {
     clock: { getTimestamp: () => Date.now() },
     createId: (): string => randomUUID(),
+    cryptoProvider: nodeCryptoProvider,
     deviceSettings: TEST_DEVICE_SETTINGS,
     externalLinks: {
       openedUrls,
       openUrl: async (url: string) => void openedUrls.push(url),
       openSystemSettings: async () => void openedUrls.push("app-settings:"),
     },
+    fileTransfer: createFakeFileTransfer(),
     haptics: {
       playedEffects,
       playEffect: (effect: HapticEffect) => void playedEffects.push(effect),

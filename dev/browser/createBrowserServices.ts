@@ -1,3 +1,5 @@
+import { browserCryptoProvider } from "./browserCryptoProvider";
+import { browserFileTransfer } from "./browserFileTransfer";
 import "./preview.css";
 import type { AppServices } from "@ringlet/mobile/src/hooks/useServices";
 import { v4 as createUuid } from "uuid";
@@ -15,12 +17,14 @@ export function createBrowserServices(parameters: URLSearchParams): AppServices 
   return {
     clock: { getTimestamp: () => Date.now() },
     createId: () => createUuid(),
+    cryptoProvider: browserCryptoProvider,
     DateTimePicker: BrowserDateTimePicker,
     deviceSettings: createBrowserDeviceSettings(Number(parameters.get("fontScale") ?? 1)),
     externalLinks: {
       openUrl: async (url) => void window.open(url),
       openSystemSettings: async () => window.alert("A phone opens its system settings here."),
     },
+    fileTransfer: browserFileTransfer,
     haptics: { playEffect: () => {} },
     lifecycle: browserLifecycle,
     secretStorage: isInMemory ? createMemorySecretStorage() : browserSecretStorage,

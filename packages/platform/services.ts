@@ -1,7 +1,9 @@
 import type { AppLifecycle } from "./appLifecycle";
 import type { Clock } from "./clock";
+import type { CryptoProvider } from "./cryptoProvider";
 import type { DeviceSettings } from "./deviceSettings";
 import type { ExternalLinks } from "./externalLinks";
+import type { FileTransfer } from "./fileTransfer";
 import type { Haptics } from "./haptics";
 import type { KeyValueStorage } from "./keyValueStorage";
 import type { SecretStorage } from "./secretStorage";
@@ -12,8 +14,10 @@ import type { WakeLock } from "./wakeLock";
 export type Services = {
   clock: Clock;
   createId(): string;
+  cryptoProvider: CryptoProvider;
   deviceSettings: DeviceSettings;
   externalLinks: ExternalLinks;
+  fileTransfer: FileTransfer;
   haptics: Haptics;
   lifecycle: AppLifecycle;
   secretStorage: SecretStorage;

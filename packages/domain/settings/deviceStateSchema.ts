@@ -5,6 +5,8 @@ import { dateTimeSchema } from "../records/fieldSchemas";
 export const deviceStateSchema = z.object({
   lastExportAt: dateTimeSchema.nullable().default(null),
   lastBackupAt: dateTimeSchema.nullable().default(null),
+  /** Distinguishes a lost export key from none: Android reads both as a missing secret. */
+  hasPassphrase: z.boolean().default(false),
   /** Widget actions that have been applied, but may still be in the widget's queue. */
   appliedWidgetActionIds: z.array(z.string()).default([]),
 });

@@ -12,6 +12,8 @@ import {
   type Snapshot,
 } from "./storageLayout";
 
+type StorageReader = Pick<KeyValueStorage, "multiGet">;
+
 export class NewerSchemaVersionError extends Error {
   constructor(schemaVersion: number) {
     super(`schemaVersion ${schemaVersion} is newer than the supported version ${SCHEMA_VERSION}`);
@@ -24,7 +26,7 @@ export async function hasDatabase(storage: KeyValueStorage): Promise<boolean> {
 }
 
 /** Rejects when the pointer, the manifest or any row is missing or malformed. Never writes. */
-export async function readSnapshot(storage: KeyValueStorage): Promise<Snapshot> {
+export async function readSnapshot(storage: StorageReader): Promise<Snapshot> {
   const revision = z.int().parse(await readJson(storage, POINTER_KEY));
   if (revision === EMPTY_REVISION) return { revision, locations: {}, rows: new Map() };
 
@@ -37,7 +39,7 @@ export async function readSnapshot(storage: KeyValueStorage): Promise<Snapshot> 
   return { revision, locations, rows: await readRows(storage, locations) };
 }
 
-async function readRows(storage: KeyValueStorage, locations: Snapshot["locations"]): Promise<Rows> {
+async function readRows(storage: StorageReader, locations: Snapshot["locations"]): Promise<Rows> {
   const parts = Object.entries(locations).flatMap(([rowName, location]) =>
     listPartKeys(rowName, location).map((key) => ({ rowName, key })),
   );
@@ -55,7 +57,7 @@ async function readRows(storage: KeyValueStorage, locations: Snapshot["locations
   return rows;
 }
 
-async function readJson(storage: KeyValueStorage, key: string): Promise<unknown> {
+async function readJson(storage: StorageReader, key: string): Promise<unknown> {
   const values = new Map(await storage.multiGet([key]));
   return parseValue(key, values.get(key));
 }

@@ -2,9 +2,11 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { v4 as createUuid } from "uuid";
 import type { AppServices } from "../hooks/useServices";
 import { appLifecycle } from "./appLifecycle";
+import { cryptoProvider } from "./cryptoProvider";
 import { DateTimePicker } from "./DateTimePicker";
 import { createDeviceSettings } from "./deviceSettings";
 import { externalLinks } from "./externalLinks";
+import { fileTransfer } from "./fileTransfer";
 import { haptics } from "./haptics";
 import { secretStorage } from "./secretStorage";
 import { shareSheet } from "./shareSheet";
@@ -14,9 +16,11 @@ export function createDeviceServices(): AppServices {
   return {
     clock: { getTimestamp: () => Date.now() },
     createId: () => createUuid(),
+    cryptoProvider,
     DateTimePicker,
     deviceSettings: createDeviceSettings(),
     externalLinks,
+    fileTransfer,
     haptics,
     lifecycle: appLifecycle,
     secretStorage,

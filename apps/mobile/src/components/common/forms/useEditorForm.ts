@@ -9,7 +9,7 @@ type EditorFormOptions<Values extends FieldValues, Output> = ValidatedFormOption
   Values,
   Output
 > & {
-  /** Saves the valid values and leaves the screen. It is called at most once. */
+  /** Saves the valid values and leaves the screen. It is called again only after `allowRetry`. */
   onSave(values: Output): void;
 };
 
@@ -49,5 +49,10 @@ export function useEditorForm<Values extends FieldValues, Output>({
     navigation.goBack();
   }
 
-  return { form, handleSave, closeEditor };
+  /** Enables saving again, after an asynchronous save has failed. */
+  function allowRetry() {
+    isFinished.current = false;
+  }
+
+  return { form, handleSave, closeEditor, allowRetry };
 }
