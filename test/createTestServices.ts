@@ -5,7 +5,10 @@ import type { LifecycleState } from "@ringlet/platform/appLifecycle";
 import type { DeviceSettings } from "@ringlet/platform/deviceSettings";
 import type { HapticEffect } from "@ringlet/platform/haptics";
 import type { Services } from "@ringlet/platform/services";
+import { createFakeAppShortcuts } from "./createFakeAppShortcuts";
 import { createFakeFileTransfer } from "./createFakeFileTransfer";
+import { createFakeIncomingLinks } from "./createFakeIncomingLinks";
+import { createFakeReminders } from "./createFakeReminders";
 import { nodeCryptoProvider } from "./nodeCryptoProvider";
 
 export type TestServices = ReturnType<typeof createTestServices>;
@@ -50,6 +53,7 @@ export function createTestServices() {
   const sharedTexts: string[] = [];
 
   const services = {
+    appShortcuts: createFakeAppShortcuts(),
     clock: { getTimestamp: () => Date.now() },
     createId: (): string => randomUUID(),
     cryptoProvider: nodeCryptoProvider,
@@ -64,7 +68,9 @@ export function createTestServices() {
       playedEffects,
       playEffect: (effect: HapticEffect) => void playedEffects.push(effect),
     },
+    incomingLinks: createFakeIncomingLinks(),
     lifecycle: createFakeLifecycle(),
+    reminders: createFakeReminders(),
     secretStorage: createMemorySecretStorage(),
     shareSheet: { sharedTexts, shareText: async (text: string) => void sharedTexts.push(text) },
     storage: createMemoryStorage(),

@@ -5,9 +5,11 @@ import type { AppServices } from "@ringlet/mobile/src/hooks/useServices";
 import { v4 as createUuid } from "uuid";
 import { createMemorySecretStorage } from "../fakes/createMemorySecretStorage";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { browserIncomingLinks } from "./browserIncomingLinks";
 import { browserLifecycle } from "./browserLifecycle";
 import { browserSecretStorage } from "./browserSecretStorage";
 import { createBrowserDeviceSettings } from "./createBrowserDeviceSettings";
+import { createBrowserReminders } from "./createBrowserReminders";
 import { createPreviewStorage } from "./createPreviewStorage";
 
 /** `parameters` is the preview's query string; docs/development.md lists its keys. */
@@ -15,6 +17,7 @@ export function createBrowserServices(parameters: URLSearchParams): AppServices 
   const isInMemory = parameters.has("scenario") || parameters.has("importPath");
 
   return {
+    appShortcuts: { setShortcuts: () => {}, addSelectionListener: () => () => {} },
     clock: { getTimestamp: () => Date.now() },
     createId: () => createUuid(),
     cryptoProvider: browserCryptoProvider,
@@ -26,7 +29,9 @@ export function createBrowserServices(parameters: URLSearchParams): AppServices 
     },
     fileTransfer: browserFileTransfer,
     haptics: { playEffect: () => {} },
+    incomingLinks: browserIncomingLinks,
     lifecycle: browserLifecycle,
+    reminders: createBrowserReminders(parameters),
     secretStorage: isInMemory ? createMemorySecretStorage() : browserSecretStorage,
     shareSheet: { shareText: async (text) => window.alert(text) },
     storage: createPreviewStorage(parameters),

@@ -5,6 +5,8 @@ import { dateTimeSchema } from "../records/fieldSchemas";
 export const deviceStateSchema = z.object({
   lastExportAt: dateTimeSchema.nullable().default(null),
   lastBackupAt: dateTimeSchema.nullable().default(null),
+  /** Whether a reminder was refused or switched off for lack of notification permission. */
+  isReminderPermissionDenied: z.boolean().default(false),
   /** Distinguishes a lost export key from none: Android reads both as a missing secret. */
   hasPassphrase: z.boolean().default(false),
   /** Widget actions that have been applied, but may still be in the widget's queue. */

@@ -2,18 +2,22 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { v4 as createUuid } from "uuid";
 import type { AppServices } from "../hooks/useServices";
 import { appLifecycle } from "./appLifecycle";
+import { createAppShortcuts } from "./appShortcuts";
 import { cryptoProvider } from "./cryptoProvider";
 import { DateTimePicker } from "./DateTimePicker";
 import { createDeviceSettings } from "./deviceSettings";
 import { externalLinks } from "./externalLinks";
 import { fileTransfer } from "./fileTransfer";
 import { haptics } from "./haptics";
+import { incomingLinks } from "./incomingLinks";
+import { createReminders } from "./reminders";
 import { secretStorage } from "./secretStorage";
 import { shareSheet } from "./shareSheet";
 import { wakeLock } from "./wakeLock";
 
 export function createDeviceServices(): AppServices {
   return {
+    appShortcuts: createAppShortcuts(),
     clock: { getTimestamp: () => Date.now() },
     createId: () => createUuid(),
     cryptoProvider,
@@ -22,7 +26,9 @@ export function createDeviceServices(): AppServices {
     externalLinks,
     fileTransfer,
     haptics,
+    incomingLinks,
     lifecycle: appLifecycle,
+    reminders: createReminders(),
     secretStorage,
     shareSheet,
     storage: AsyncStorage,

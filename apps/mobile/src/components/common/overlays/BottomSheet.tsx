@@ -1,5 +1,6 @@
+import { NavigationContext } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { type ReactNode, use, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +14,10 @@ type BottomSheetProps = { title: string; onClose(): void; children: ReactNode };
 export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+
+  // A native modal would stay above a screen that a link, shortcut or reminder opens.
+  useEffect(() => navigation?.addListener("blur", onClose), [navigation, onClose]);
 
   return (
     <ModalLayer label={title} position="bottom" onClose={onClose}>
