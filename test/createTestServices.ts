@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { createFakeBackupAuthorization } from "@ringlet/dev/fakes/createFakeBackupAuthorization";
+import { createFakeBackupStore } from "@ringlet/dev/fakes/createFakeBackupStore";
 import { createMemorySecretStorage } from "@ringlet/dev/fakes/createMemorySecretStorage";
 import { createMemoryStorage } from "@ringlet/dev/fakes/createMemoryStorage";
 import type { LifecycleState } from "@ringlet/platform/appLifecycle";
@@ -54,6 +56,8 @@ export function createTestServices() {
 
   const services = {
     appShortcuts: createFakeAppShortcuts(),
+    backupAuthorization: createFakeBackupAuthorization(),
+    backupStore: createFakeBackupStore(),
     clock: { getTimestamp: () => Date.now() },
     createId: (): string => randomUUID(),
     cryptoProvider: nodeCryptoProvider,

@@ -10,6 +10,7 @@ import { browserLifecycle } from "./browserLifecycle";
 import { browserSecretStorage } from "./browserSecretStorage";
 import { createBrowserDeviceSettings } from "./createBrowserDeviceSettings";
 import { createBrowserReminders } from "./createBrowserReminders";
+import { createPreviewBackupServices } from "./createPreviewBackupServices";
 import { createPreviewStorage } from "./createPreviewStorage";
 
 /** `parameters` is the preview's query string; docs/development.md lists its keys. */
@@ -18,6 +19,7 @@ export function createBrowserServices(parameters: URLSearchParams): AppServices 
 
   return {
     appShortcuts: { setShortcuts: () => {}, addSelectionListener: () => () => {} },
+    ...createPreviewBackupServices(parameters),
     clock: { getTimestamp: () => Date.now() },
     createId: () => createUuid(),
     cryptoProvider: browserCryptoProvider,

@@ -1,5 +1,7 @@
 import type { AppLifecycle } from "./appLifecycle";
 import type { AppShortcuts } from "./appShortcuts";
+import type { BackupAuthorization } from "./backupAuthorization";
+import type { BackupStore } from "./backupStore";
 import type { Clock } from "./clock";
 import type { CryptoProvider } from "./cryptoProvider";
 import type { DeviceSettings } from "./deviceSettings";
@@ -16,6 +18,8 @@ import type { WakeLock } from "./wakeLock";
 /** Everything that the app needs from the device. Each entry point supplies an implementation. */
 export type Services = {
   appShortcuts: AppShortcuts;
+  backupAuthorization: BackupAuthorization;
+  backupStore: BackupStore;
   clock: Clock;
   createId(): string;
   cryptoProvider: CryptoProvider;

@@ -8,6 +8,7 @@ import { DateTimePicker } from "./DateTimePicker";
 import { createDeviceSettings } from "./deviceSettings";
 import { externalLinks } from "./externalLinks";
 import { fileTransfer } from "./fileTransfer";
+import { createDriveServices } from "./googleDrive/createDriveServices";
 import { haptics } from "./haptics";
 import { incomingLinks } from "./incomingLinks";
 import { createReminders } from "./reminders";
@@ -18,6 +19,7 @@ import { wakeLock } from "./wakeLock";
 export function createDeviceServices(): AppServices {
   return {
     appShortcuts: createAppShortcuts(),
+    ...createDriveServices(),
     clock: { getTimestamp: () => Date.now() },
     createId: () => createUuid(),
     cryptoProvider,
