@@ -12,3 +12,16 @@ export function getElapsedMs(session: FocusSession, now: number): number {
 export function getPlannedEndTimestamp(session: FocusSession): number {
   return Date.parse(session.startAt) + session.pausedMs + session.plannedDurationMs;
 }
+
+export function getRemainingMs(session: FocusSession, now: number): number {
+  return session.plannedDurationMs - getElapsedMs(session, now);
+}
+
+/** The elapsed time of a finished `session`, and 0 for a running or paused one. */
+export function getRecordedMs(session: FocusSession): number {
+  return session.endAt === null ? 0 : getElapsedMs(session, Date.parse(session.endAt));
+}
+
+export function hasEndedBy({ endAt }: FocusSession, now: number): boolean {
+  return endAt !== null && Date.parse(endAt) <= now;
+}
