@@ -7,6 +7,7 @@ import type { LifecycleState } from "@ringlet/platform/appLifecycle";
 import type { DeviceSettings } from "@ringlet/platform/deviceSettings";
 import type { HapticEffect } from "@ringlet/platform/haptics";
 import type { Services } from "@ringlet/platform/services";
+import { createFakeAppSwitcherCover, createFakeDeviceAuthentication } from "./appLockFakes";
 import { createFakeAppShortcuts } from "./createFakeAppShortcuts";
 import { createFakeFileTransfer } from "./createFakeFileTransfer";
 import { createFakeIncomingLinks } from "./createFakeIncomingLinks";
@@ -58,9 +59,11 @@ export function createTestServices() {
     appShortcuts: createFakeAppShortcuts(),
     backupAuthorization: createFakeBackupAuthorization(),
     backupStore: createFakeBackupStore(),
+    appSwitcherCover: createFakeAppSwitcherCover(),
     clock: { getTimestamp: () => Date.now() },
     createId: (): string => randomUUID(),
     cryptoProvider: nodeCryptoProvider,
+    deviceAuthentication: createFakeDeviceAuthentication(),
     deviceSettings: TEST_DEVICE_SETTINGS,
     externalLinks: {
       openedUrls,

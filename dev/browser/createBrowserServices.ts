@@ -8,6 +8,7 @@ import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { browserIncomingLinks } from "./browserIncomingLinks";
 import { browserLifecycle } from "./browserLifecycle";
 import { browserSecretStorage } from "./browserSecretStorage";
+import { createBrowserDeviceAuthentication } from "./createBrowserDeviceAuthentication";
 import { createBrowserDeviceSettings } from "./createBrowserDeviceSettings";
 import { createBrowserReminders } from "./createBrowserReminders";
 import { createPreviewBackupServices } from "./createPreviewBackupServices";
@@ -20,10 +21,12 @@ export function createBrowserServices(parameters: URLSearchParams): AppServices 
   return {
     appShortcuts: { setShortcuts: () => {}, addSelectionListener: () => () => {} },
     ...createPreviewBackupServices(parameters),
+    appSwitcherCover: { enableCover: () => () => {} },
     clock: { getTimestamp: () => Date.now() },
     createId: () => createUuid(),
     cryptoProvider: browserCryptoProvider,
     DateTimePicker: BrowserDateTimePicker,
+    deviceAuthentication: createBrowserDeviceAuthentication(parameters),
     deviceSettings: createBrowserDeviceSettings(Number(parameters.get("fontScale") ?? 1)),
     externalLinks: {
       openUrl: async (url) => void window.open(url),

@@ -1,9 +1,11 @@
 import type { AppLifecycle } from "./appLifecycle";
 import type { AppShortcuts } from "./appShortcuts";
+import type { AppSwitcherCover } from "./appSwitcherCover";
 import type { BackupAuthorization } from "./backupAuthorization";
 import type { BackupStore } from "./backupStore";
 import type { Clock } from "./clock";
 import type { CryptoProvider } from "./cryptoProvider";
+import type { DeviceAuthentication } from "./deviceAuthentication";
 import type { DeviceSettings } from "./deviceSettings";
 import type { ExternalLinks } from "./externalLinks";
 import type { FileTransfer } from "./fileTransfer";
@@ -20,9 +22,11 @@ export type Services = {
   appShortcuts: AppShortcuts;
   backupAuthorization: BackupAuthorization;
   backupStore: BackupStore;
+  appSwitcherCover: AppSwitcherCover;
   clock: Clock;
   createId(): string;
   cryptoProvider: CryptoProvider;
+  deviceAuthentication: DeviceAuthentication;
   deviceSettings: DeviceSettings;
   externalLinks: ExternalLinks;
   fileTransfer: FileTransfer;

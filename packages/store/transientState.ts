@@ -1,9 +1,11 @@
 import type { StateFromReducersMapObject } from "@reduxjs/toolkit";
+import { appLockSlice } from "./appLock/appLockSlice";
 import { persistenceSlice } from "./persistence/persistenceSlice";
 import { todaySlice } from "./today/todaySlice";
 
 /** The slices that are not stored, and start anew at each launch. */
 export const transientReducers = {
+  appLock: appLockSlice.reducer,
   persistence: persistenceSlice.reducer,
   today: todaySlice.reducer,
 };

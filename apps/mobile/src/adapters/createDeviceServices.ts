@@ -3,8 +3,10 @@ import { v4 as createUuid } from "uuid";
 import type { AppServices } from "../hooks/useServices";
 import { appLifecycle } from "./appLifecycle";
 import { createAppShortcuts } from "./appShortcuts";
+import { appSwitcherCover } from "./appSwitcherCover";
 import { cryptoProvider } from "./cryptoProvider";
 import { DateTimePicker } from "./DateTimePicker";
+import { deviceAuthentication } from "./deviceAuthentication";
 import { createDeviceSettings } from "./deviceSettings";
 import { externalLinks } from "./externalLinks";
 import { fileTransfer } from "./fileTransfer";
@@ -20,10 +22,12 @@ export function createDeviceServices(): AppServices {
   return {
     appShortcuts: createAppShortcuts(),
     ...createDriveServices(),
+    appSwitcherCover,
     clock: { getTimestamp: () => Date.now() },
     createId: () => createUuid(),
     cryptoProvider,
     DateTimePicker,
+    deviceAuthentication,
     deviceSettings: createDeviceSettings(),
     externalLinks,
     fileTransfer,
