@@ -5,6 +5,8 @@ import type { AppServices } from "@ringlet/mobile/src/hooks/useServices";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { Platform } from "react-native";
+import { createFakeBackupAuthorization } from "./fakes/createFakeBackupAuthorization";
+import { createFakeBackupStore } from "./fakes/createFakeBackupStore";
 
 // Each branch loads its module on demand, because device libraries throw when a browser imports them.
 function createServices(): AppServices {
@@ -13,7 +15,11 @@ function createServices(): AppServices {
     return browser.createBrowserServices(new URLSearchParams(window.location.search));
   }
   const device: typeof import("@ringlet/mobile/src/adapters/createDeviceServices") = require("@ringlet/mobile/src/adapters/createDeviceServices");
-  return device.createDeviceServices();
+  return {
+    ...device.createDeviceServices(),
+    backupAuthorization: createFakeBackupAuthorization(),
+    backupStore: createFakeBackupStore(),
+  };
 }
 
 const services = createServices();

@@ -9,7 +9,8 @@ export type BackupFailureReason =
   | "quotaExceeded"
   | "notFound"
   | "tooLarge"
-  | "playServicesMissing";
+  | "playServicesMissing"
+  | "unknown";
 
 /** A backup failure with a known cause. */
 export class BackupError extends Error {
@@ -22,6 +23,6 @@ export class BackupError extends Error {
   }
 }
 
-export function getBackupFailureReason(error: unknown): BackupFailureReason | "unknown" {
+export function getBackupFailureReason(error: unknown): BackupFailureReason {
   return error instanceof BackupError ? error.reason : "unknown";
 }

@@ -1,0 +1,71 @@
+import type { BackupMetadata } from "@ringlet/platform/backupStore";
+import Cloud from "lucide-react-native/icons/cloud";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../controls/Button";
+import { AppText } from "../display/AppText";
+import { SectionHeading } from "../layout/SectionHeading";
+import { GroupedList } from "../lists/GroupedList";
+import { ListRow } from "../lists/ListRow";
+import { RowGroup } from "../lists/RowGroup";
+import { BackupListPlaceholder } from "./BackupListPlaceholder";
+import { BackupListRow } from "./BackupListRow";
+import type { BackupBrowserState } from "./useBackupBrowser";
+
+export type BackupListProps = {
+  browser: BackupBrowserState;
+  /** Shown under the account's row. */
+  settingsRow?: ReactNode;
+  onDelete?(backup: BackupMetadata): void;
+};
+
+export function BackupList({ browser, settingsRow, onDelete }: BackupListProps) {
+  const { t } = useTranslation("backup");
+  const backups = browser.backups ?? [];
+  const isBusy = browser.operation !== null;
+  const heading = backups.length > 0 && (
+    <>
+      <SectionHeading title={t("list.title")} />
+      <AppText variant="caption" tone="textSecondary" className="-mt-1 px-0.5">
+        {t("list.hint")}
+      </AppText>
+    </>
+  );
+
+  return (
+    <GroupedList
+      header={
+        <RowGroup>
+          <ListRow
+            icon={Cloud}
+            hue="blue"
+            title={t("account.title")}
+            subtitle={t("account.signedIn")}
+          />
+          {settingsRow}
+        </RowGroup>
+      }
+      sections={[{ key: "backups", heading, data: backups }]}
+      getRowKey={(backup) => backup.id}
+      renderRow={(backup) => (
+        <BackupListRow
+          backup={backup}
+          isDisabled={isBusy}
+          onSelect={browser.handleDownload}
+          onDelete={onDelete}
+        />
+      )}
+      footer={
+        <>
+          {backups.length === 0 && <BackupListPlaceholder browser={browser} />}
+          <Button
+            variant="plain"
+            label={t("account.signOut")}
+            isDisabled={isBusy}
+            onPress={browser.handleSignOut}
+          />
+        </>
+      }
+    />
+  );
+}
