@@ -4,6 +4,7 @@ import { TextButton } from "../common/controls/TextButton";
 import { FormAppearanceField } from "../common/forms/AppearanceField";
 import { EditorScreen } from "../common/forms/EditorScreen";
 import { FormTextField } from "../common/forms/TextField";
+import { HabitReminderField } from "./HabitReminderField";
 import { ScheduleFields } from "./ScheduleFields";
 import { useHabitEditorPage } from "./useHabitEditorPage";
 
@@ -31,6 +32,7 @@ export function HabitEditorPage({ navigation, route }: PageProps<"HabitEditor">)
       />
       <FormAppearanceField control={form.control} />
       <ScheduleFields form={form} />
+      <HabitReminderField control={form.control} />
       <FormTextField
         control={form.control}
         name="cue"

@@ -9,6 +9,7 @@ import { FormNumberField } from "../common/forms/NumberField";
 import { FormTextField } from "../common/forms/TextField";
 import { InitialDoneDateField } from "../common/items/InitialDoneDateField";
 import { ChoreIdeasButton } from "./ChoreIdeasButton";
+import { ChoreReminderField } from "./ChoreReminderField";
 import { useChoreEditorPage } from "./useChoreEditorPage";
 
 export function ChoreEditorPage({ navigation, route }: PageProps<"ChoreEditor">) {
@@ -55,6 +56,7 @@ export function ChoreEditorPage({ navigation, route }: PageProps<"ChoreEditor">)
         item={chore}
         interval={interval}
       />
+      <ChoreReminderField control={control} />
     </EditorScreen>
   );
 }

@@ -1,0 +1,34 @@
+import { isForegroundAction, lifecycleChanged } from "../lifecycleActions";
+import { createSerialQueue } from "../serialQueue";
+import type { StartListening } from "../storeTypes";
+import { userDataReplaced } from "../userData";
+import { reconcileReminders } from "./reconcileReminders";
+import { refreshReminderPermission } from "./reminderPermissionThunks";
+
+export const RECONCILE_DEBOUNCE_MS = 1000;
+
+export function addReminderListeners(startListening: StartListening): void {
+  const enqueueTask = createSerialQueue();
+  let isInForeground = true;
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      isForegroundAction(action) ||
+      lifecycleChanged.match(action) ||
+      state.data !== previousState.data,
+    effect: async (action, { cancelActiveListeners, delay, dispatch }) => {
+      cancelActiveListeners();
+      if (lifecycleChanged.match(action)) isInForeground = action.payload === "active";
+
+      // Outside the foreground, the app can be suspended before a timer fires.
+      const isImmediate =
+        !isInForeground || isForegroundAction(action) || userDataReplaced.match(action);
+      if (!isImmediate) await delay(RECONCILE_DEBOUNCE_MS);
+
+      await enqueueTask(async () => {
+        if (isInForeground) await dispatch(refreshReminderPermission());
+        await dispatch(reconcileReminders());
+      });
+    },
+  });
+}
