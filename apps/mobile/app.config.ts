@@ -57,6 +57,21 @@ const android: ExpoConfig["android"] = {
   ],
 };
 
+const shortcutIcons = {
+  shortcut_focus: {
+    foregroundImage: "./assets/shortcutFocus.png",
+    backgroundColor: light.hues.violet.tint,
+  },
+  shortcut_check_in: {
+    foregroundImage: "./assets/shortcutCheckIn.png",
+    backgroundColor: light.hues.amber.tint,
+  },
+  shortcut_wins: {
+    foregroundImage: "./assets/shortcutWins.png",
+    backgroundColor: light.hues.rose.tint,
+  },
+};
+
 const plugins: ExpoConfig["plugins"] = [
   // Mods run in reverse order, so this entry must precede every plugin that adds the entitlement.
   "./plugins/withoutPushEntitlement.ts",
@@ -66,6 +81,7 @@ const plugins: ExpoConfig["plugins"] = [
   ["expo-local-authentication", { faceIDPermission }],
   ["expo-localization", { supportsRTL: false }],
   ["expo-notifications", { icon: "./assets/notificationIcon.png", color: light.accentText }],
+  ["expo-quick-actions", { androidIcons: shortcutIcons }],
   ["expo-secure-store", { faceIDPermission, configureAndroidBackup: false }],
   [
     "expo-splash-screen",

@@ -6,6 +6,7 @@ import { createPersistedReducer } from "./persistence/createPersistedReducer";
 import { openDatabase } from "./persistence/database";
 import { addPersistenceListeners } from "./persistence/persistenceListeners";
 import { flushUserData } from "./persistence/persistenceThunks";
+import { addReminderListeners } from "./reminders/reminderListeners";
 import type { AppDispatch, RootState, ThunkContext } from "./storeTypes";
 import { addTodayListeners } from "./today/todayListeners";
 import { transientReducers } from "./transientState";
@@ -40,6 +41,7 @@ export async function openStore(services: Services): Promise<AppStore> {
 
   addPersistenceListeners(listeners.startListening);
   addTodayListeners(listeners.startListening);
+  addReminderListeners(listeners.startListening);
   const removeLifecycleListener = services.lifecycle.addChangeListener((state) =>
     store.dispatch(lifecycleChanged(state)),
   );

@@ -88,6 +88,9 @@ describe("resources", () => {
   test.each([
     ["mipmap-xxxhdpi", "ic_launcher_foreground.webp"],
     ["mipmap-xxxhdpi", "ic_launcher_monochrome.webp"],
+    ["mipmap-anydpi-v26", "shortcut_focus.xml"],
+    ["mipmap-anydpi-v26", "shortcut_check_in.xml"],
+    ["mipmap-anydpi-v26", "shortcut_wins.xml"],
     ["drawable-xxxhdpi", "notification_icon.png"],
     ["drawable-xxxhdpi", "splashscreen_logo.png"],
     ["drawable-night-xxxhdpi", "splashscreen_logo.png"],

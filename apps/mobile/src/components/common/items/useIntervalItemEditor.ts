@@ -14,6 +14,7 @@ type IntervalItemEditorOptions<Draft extends FieldValues> = ValidatedFormOptions
   item: IntervalItem | undefined;
   createItem(draft: Draft): AppThunk;
   getName(draft: Draft): string;
+  onSaved?(draft: Draft): void;
 };
 
 /** The form of a room task, chore or person editor. */
@@ -21,6 +22,7 @@ export function useIntervalItemEditor<Draft extends FieldValues>({
   item,
   createItem,
   getName,
+  onSaved,
   ...formOptions
 }: IntervalItemEditorOptions<Draft>) {
   const { t } = useTranslation();
@@ -35,6 +37,7 @@ export function useIntervalItemEditor<Draft extends FieldValues>({
       dispatch(createItem(draft));
       showSnackbar({ message: t("added", { name: getName(draft) }) });
     }
+    onSaved?.(draft);
     navigation.goBack();
   }
 
