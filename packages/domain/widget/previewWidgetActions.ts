@@ -1,19 +1,16 @@
-import type { LocalDate } from "../dates/localDate";
 import { removeWidgetActions, type WidgetAction } from "./widgetAction";
 import type { WidgetDay, WidgetSnapshot } from "./widgetSnapshotSchema";
 
-/** Returns `date` as it will be once `queue` is applied, or null if `snapshot` does not cover it. */
-export function getWidgetDay(
+/** Returns the days of `snapshot` as they will be once the app has applied `queue`. */
+export function previewWidgetActions(
   snapshot: WidgetSnapshot,
   queue: readonly WidgetAction[],
-  date: LocalDate,
-): WidgetDay | null {
-  const day = snapshot.days.find((snapshotDay) => snapshotDay.date === date);
-  if (!day) return null;
-  if (snapshot.isLocked) return day;
-  return removeWidgetActions(queue, snapshot.appliedActionIds)
-    .filter((action) => action.date === date)
-    .reduce(previewAction, day);
+): WidgetDay[] {
+  if (snapshot.isLocked) return snapshot.days;
+  const actions = removeWidgetActions(queue, snapshot.appliedActionIds);
+  return snapshot.days.map((day) =>
+    actions.filter(({ date }) => date === day.date).reduce(previewAction, day),
+  );
 }
 
 function previewAction(day: WidgetDay, action: WidgetAction): WidgetDay {
