@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
 import type { Services } from "@ringlet/platform/services";
 import { persistStore } from "redux-persist";
+import { addFocusListeners } from "./focus/focusListeners";
 import { lifecycleChanged, storeOpened } from "./lifecycleActions";
 import { createPersistedReducer } from "./persistence/createPersistedReducer";
 import { openDatabase } from "./persistence/database";
@@ -41,6 +42,7 @@ export async function openStore(services: Services): Promise<AppStore> {
 
   addPersistenceListeners(listeners.startListening);
   addTodayListeners(listeners.startListening);
+  addFocusListeners(listeners.startListening);
   addReminderListeners(listeners.startListening);
   const removeLifecycleListener = services.lifecycle.addChangeListener((state) =>
     store.dispatch(lifecycleChanged(state)),

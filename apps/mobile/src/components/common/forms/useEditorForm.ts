@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import type { FieldValues } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { useConfirm } from "../overlays/ConfirmProvider";
+import { useConfirmDiscard } from "./useConfirmDiscard";
 import { useValidatedForm, type ValidatedFormOptions } from "./useValidatedForm";
 
 type EditorFormOptions<Values extends FieldValues, Output> = ValidatedFormOptions<
@@ -18,20 +17,10 @@ export function useEditorForm<Values extends FieldValues, Output>({
   onSave,
   ...formOptions
 }: EditorFormOptions<Values, Output>) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const form = useValidatedForm(formOptions);
   const isFinished = useRef(false);
-
-  function confirmDiscard() {
-    return confirm({
-      title: t("discard.title"),
-      message: t("discard.message"),
-      confirmLabel: t("discard.confirm"),
-      cancelLabel: t("discard.cancel"),
-    });
-  }
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
     if (isFinished.current || (await confirmDiscard())) navigation.dispatch(data.action);
