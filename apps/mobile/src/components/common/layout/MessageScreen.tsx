@@ -3,7 +3,12 @@ import { ScrollView } from "react-native";
 import { EmptyState } from "../display/EmptyState";
 import { SafeAreaFrame } from "./SafeAreaFrame";
 
-type MessageScreenProps = { title: string; message: string; children: ReactNode };
+type MessageScreenProps = {
+  title: string;
+  message: string;
+  illustration?: ReactNode;
+  children: ReactNode;
+};
 
 /** A full-screen message with buttons. It needs neither the store nor the navigator. */
 export function MessageScreen(props: MessageScreenProps) {
