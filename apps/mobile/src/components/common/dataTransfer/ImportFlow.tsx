@@ -1,0 +1,72 @@
+import type { UserData } from "@ringlet/store/userData";
+import { useTranslation } from "react-i18next";
+import { describeImportError } from "./describeImportError";
+import { ImportDoneStep } from "./ImportDoneStep";
+import { ImportFailedStep } from "./ImportFailedStep";
+import { ImportPassphraseStep } from "./ImportPassphraseStep";
+import { ImportPreviewStep } from "./ImportPreviewStep";
+import { ImportProgressStep } from "./ImportProgressStep";
+import { type ImportFlowOptions, useImportFlow } from "./useImportFlow";
+
+export type ImportFlowProps = ImportFlowOptions & {
+  /** The data that the file would replace. Omit it when that data cannot be loaded. */
+  currentData?: UserData;
+  /** Returns the message for a rejection of `readBytes`. */
+  describeReadError?(error: unknown): string;
+  onClose(wasImported: boolean): void;
+};
+
+/**
+ * Opens, previews and imports one file. It fills the screen, and needs neither the store nor the
+ * navigator. A route renders `RouteImportFlow` instead.
+ */
+export function ImportFlow({
+  currentData,
+  describeReadError,
+  onClose,
+  ...options
+}: ImportFlowProps) {
+  const { t } = useTranslation("dataTransfer");
+  const { step, progress, submitPassphrase, confirmReplacement } = useImportFlow(options);
+  const handleCancel = () => onClose(false);
+
+  switch (step.name) {
+    case "opening":
+      return (
+        <ImportProgressStep
+          title={t("import.opening")}
+          progress={progress}
+          onCancel={handleCancel}
+        />
+      );
+    case "failed":
+      return (
+        <ImportFailedStep
+          message={describeImportError(step.error, describeReadError)}
+          onClose={handleCancel}
+        />
+      );
+    case "passphrase":
+      return (
+        <ImportPassphraseStep
+          progress={progress}
+          onSubmit={(passphrase) => submitPassphrase(step.file, passphrase)}
+          onCancel={handleCancel}
+        />
+      );
+    case "preview":
+      return (
+        <ImportPreviewStep
+          file={step.file}
+          currentData={currentData}
+          hasSaveFailed={step.hasSaveFailed}
+          onImport={() => confirmReplacement(step.file)}
+          onCancel={handleCancel}
+        />
+      );
+    case "saving":
+      return <ImportProgressStep title={t("import.saving")} progress={1} />;
+    case "done":
+      return <ImportDoneStep adoptionResult={step.adoptionResult} onClose={() => onClose(true)} />;
+  }
+}

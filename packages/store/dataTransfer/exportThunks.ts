@@ -1,0 +1,47 @@
+import { toDateTime, toLocalDate } from "@ringlet/domain/dates/localDate";
+import { deviceStateChanged } from "../settings/deviceStateSlice";
+import type { AppThunk } from "../storeTypes";
+import { encryptFile } from "./encryptedFile";
+import { MAX_FILE_SIZE_BYTES } from "./fileFormat";
+import { loadDeviceKey } from "./passphraseThunks";
+import { createProgressReporter, type ProgressListener, scaleProgress } from "./progress";
+import { serializeUserData } from "./serializeUserData";
+
+/**
+ * Creates the file of an export or a backup, encrypted when a passphrase is set. Rejects with an
+ * `UnreadableKeyError` when the passphrase's key cannot be read.
+ */
+export function createExportBytes(
+  onProgress?: ProgressListener,
+): AppThunk<Promise<{ bytes: Uint8Array; isEncrypted: boolean }>> {
+  return async (dispatch, getState, { clock, cryptoProvider }) => {
+    const exportKey = await dispatch(loadDeviceKey());
+    const reportProgress = createProgressReporter(onProgress);
+    const encryptionStart = exportKey ? 0.4 : 1;
+
+    const plaintext = await serializeUserData(
+      getState().data,
+      toDateTime(clock.getTimestamp()),
+      scaleProgress(reportProgress, 0, encryptionStart),
+    );
+    if (!exportKey) return { bytes: plaintext, isEncrypted: false };
+
+    const reportEncryptionProgress = scaleProgress(reportProgress, encryptionStart, 1);
+    const bytes = await encryptFile(cryptoProvider, plaintext, exportKey, reportEncryptionProgress);
+    return { bytes, isEncrypted: true };
+  };
+}
+
+/** Opens the share sheet with an export. `isImportable` is false above `MAX_FILE_SIZE_BYTES`. */
+export function shareExport(
+  onProgress?: ProgressListener,
+): AppThunk<Promise<{ isImportable: boolean }>> {
+  return async (dispatch, _getState, { clock, fileTransfer }) => {
+    const timestamp = clock.getTimestamp();
+    const { bytes, isEncrypted } = await dispatch(createExportBytes(onProgress));
+    const fileName = `ringlet-${toLocalDate(timestamp)}${isEncrypted ? "-encrypted" : ""}.json`;
+    await fileTransfer.shareFile(fileName, bytes);
+    dispatch(deviceStateChanged({ lastExportAt: toDateTime(timestamp) }));
+    return { isImportable: bytes.length <= MAX_FILE_SIZE_BYTES };
+  };
+}

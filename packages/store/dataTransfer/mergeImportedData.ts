@@ -1,0 +1,19 @@
+import { joinRows, splitIntoRows } from "../persistence/userDataRows";
+import type { UserData } from "../userData";
+import type { ImportFile } from "./openImportFile";
+
+/** Returns the data of `file` with the device-bound fields of `currentData`, as a load returns it. */
+export function mergeImportedData(
+  { data, exportKey }: ImportFile,
+  currentData: UserData,
+): UserData {
+  const { ageConfirmed18 } = currentData.settings;
+  // The phone adopts the key of an encrypted file. Should that fail, exports must not be plain.
+  const hasPassphrase = currentData.deviceState.hasPassphrase || exportKey !== null;
+  const rows = splitIntoRows({
+    ...data,
+    deviceState: { ...currentData.deviceState, hasPassphrase },
+    settings: { ...data.settings, ageConfirmed18, onboarded: true },
+  });
+  return joinRows(rows);
+}
