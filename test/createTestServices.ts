@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createFakeBackupAuthorization } from "@ringlet/dev/fakes/createFakeBackupAuthorization";
 import { createFakeBackupStore } from "@ringlet/dev/fakes/createFakeBackupStore";
+import { createFakeWidgetBridge } from "@ringlet/dev/fakes/createFakeWidgetBridge";
 import { createMemorySecretStorage } from "@ringlet/dev/fakes/createMemorySecretStorage";
 import { createMemoryStorage } from "@ringlet/dev/fakes/createMemoryStorage";
 import type { LifecycleState } from "@ringlet/platform/appLifecycle";
@@ -82,6 +83,7 @@ export function createTestServices() {
     shareSheet: { sharedTexts, shareText: async (text: string) => void sharedTexts.push(text) },
     storage: createMemoryStorage(),
     wakeLock: createFakeWakeLock(),
+    widgetBridge: createFakeWidgetBridge(),
   };
   return services satisfies Services;
 }

@@ -1,3 +1,4 @@
+import widgetText from "@ringlet/i18n/locales/en/widget.json";
 import type { ExpoConfig } from "expo/config";
 import tokens from "./src/theme/tokens.json";
 
@@ -21,7 +22,7 @@ const ios: ExpoConfig["ios"] = {
     NSPrivacyAccessedAPITypes: [
       {
         NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
-        NSPrivacyAccessedAPITypeReasons: ["CA92.1"],
+        NSPrivacyAccessedAPITypeReasons: ["CA92.1", "1C8F.1"],
       },
       {
         NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryFileTimestamp",
@@ -72,6 +73,44 @@ const shortcutIcons = {
   },
 };
 
+const widget = { name: "TodayWidget", description: widgetText.description };
+
+const iosWidgetOptions = {
+  bundleIdentifier: `${APPLICATION_ID}.widget`,
+  groupIdentifier: `group.${APPLICATION_ID}`,
+  widgets: [
+    {
+      ...widget,
+      displayName: widgetText.title,
+      ios: { supportedFamilies: ["systemMedium", "systemLarge"], contentMarginsDisabled: true },
+    },
+  ],
+};
+
+const androidWidgetOptions = {
+  fonts: [
+    require.resolve("@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf"),
+    require.resolve("@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf"),
+    require.resolve("@expo-google-fonts/fraunces/500Medium/Fraunces_500Medium.ttf"),
+    require.resolve("@expo-google-fonts/nunito/600SemiBold/Nunito_600SemiBold.ttf"),
+    require.resolve("@expo-google-fonts/nunito/700Bold/Nunito_700Bold.ttf"),
+    require.resolve("@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf"),
+  ],
+  widgets: [
+    {
+      ...widget,
+      label: widgetText.title,
+      previewImage: "./assets/widgetPreview.png",
+      minWidth: "250dp",
+      minHeight: "110dp",
+      targetCellWidth: 4,
+      targetCellHeight: 2,
+      resizeMode: "horizontal|vertical",
+      updatePeriodMillis: 30 * 60_000,
+    },
+  ],
+};
+
 const plugins: ExpoConfig["plugins"] = [
   // Mods run in reverse order, so this entry must precede every plugin that adds the entitlement.
   "./plugins/withoutPushEntitlement.ts",
@@ -92,6 +131,8 @@ const plugins: ExpoConfig["plugins"] = [
       dark: { image: "./assets/splashDark.png", backgroundColor: dark.background },
     },
   ],
+  ["expo-widgets", iosWidgetOptions],
+  ["react-native-android-widget", androidWidgetOptions],
   "react-native-quick-crypto",
 ];
 

@@ -3,6 +3,7 @@ import { browserFileTransfer } from "./browserFileTransfer";
 import "./preview.css";
 import type { AppServices } from "@ringlet/mobile/src/hooks/useServices";
 import { v4 as createUuid } from "uuid";
+import { createFakeWidgetBridge } from "../fakes/createFakeWidgetBridge";
 import { createMemorySecretStorage } from "../fakes/createMemorySecretStorage";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { browserIncomingLinks } from "./browserIncomingLinks";
@@ -41,5 +42,6 @@ export function createBrowserServices(parameters: URLSearchParams): AppServices 
     shareSheet: { shareText: async (text) => window.alert(text) },
     storage: createPreviewStorage(parameters),
     wakeLock: { acquire: () => () => {} },
+    widgetBridge: createFakeWidgetBridge(),
   };
 }

@@ -16,6 +16,7 @@ import type { Reminders } from "./reminders";
 import type { SecretStorage } from "./secretStorage";
 import type { ShareSheet } from "./shareSheet";
 import type { WakeLock } from "./wakeLock";
+import type { WidgetBridge } from "./widgetBridge";
 
 /** Everything that the app needs from the device. Each entry point supplies an implementation. */
 export type Services = {
@@ -38,4 +39,5 @@ export type Services = {
   shareSheet: ShareSheet;
   storage: KeyValueStorage;
   wakeLock: WakeLock;
+  widgetBridge: WidgetBridge;
 };

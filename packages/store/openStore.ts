@@ -11,6 +11,7 @@ import { addReminderListeners } from "./reminders/reminderListeners";
 import type { AppDispatch, RootState, ThunkContext } from "./storeTypes";
 import { addTodayListeners } from "./today/todayListeners";
 import { transientReducers } from "./transientState";
+import { addWidgetListeners } from "./widget/widgetListeners";
 
 export type AppStore = Omit<Store<RootState>, "dispatch"> & {
   dispatch: AppDispatch;
@@ -42,6 +43,7 @@ export async function openStore(services: Services): Promise<AppStore> {
 
   addPersistenceListeners(listeners.startListening);
   addTodayListeners(listeners.startListening);
+  addWidgetListeners(listeners.startListening);
   addFocusListeners(listeners.startListening);
   addReminderListeners(listeners.startListening);
   const removeLifecycleListener = services.lifecycle.addChangeListener((state) =>

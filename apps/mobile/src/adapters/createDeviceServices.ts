@@ -17,6 +17,7 @@ import { createReminders } from "./reminders";
 import { secretStorage } from "./secretStorage";
 import { shareSheet } from "./shareSheet";
 import { wakeLock } from "./wakeLock";
+import { createWidgetBridge } from "./widgetBridge";
 
 export function createDeviceServices(): AppServices {
   return {
@@ -39,5 +40,6 @@ export function createDeviceServices(): AppServices {
     shareSheet,
     storage: AsyncStorage,
     wakeLock,
+    widgetBridge: createWidgetBridge(),
   };
 }
