@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Snackbar } from "../overlays/Snackbar";
 import { SafeAreaFrame } from "./SafeAreaFrame";
+import { ScreenFooter } from "./ScreenFooter";
 import { WriteFailureBanner } from "./WriteFailureBanner";
 
 type ScreenProps = {
@@ -16,8 +15,6 @@ type ScreenProps = {
 
 /** The root of every route. */
 export function Screen({ header, footer, children }: ScreenProps) {
-  const insets = useSafeAreaInsets();
-
   return (
     <SafeAreaFrame>
       {header}
@@ -26,11 +23,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
         {children}
         <Snackbar />
       </View>
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View className="gap-2 bg-background px-4 pt-2 pb-3">{footer}</View>
-        </KeyboardStickyView>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </SafeAreaFrame>
   );
 }
