@@ -9,3 +9,8 @@ export const fastSchema = z.object({
   endAt: dateTimeSchema.nullable().default(null),
 });
 export type Fast = z.infer<typeof fastSchema>;
+export type EndedFast = Fast & { endAt: string };
+
+export function isEndedFast(fast: Fast): fast is EndedFast {
+  return fast.endAt !== null;
+}

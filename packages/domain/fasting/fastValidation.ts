@@ -1,7 +1,8 @@
 import { DAY_MS } from "../dates/localDate";
 import type { Fast } from "./fastSchema";
 
-export const MAX_FAST_DURATION_MS = 7 * DAY_MS;
+export const MAX_FAST_DAY_COUNT = 7;
+export const MAX_FAST_DURATION_MS = MAX_FAST_DAY_COUNT * DAY_MS;
 
 /** A null `endAt` is an open fast. */
 export type FastInterval = Pick<Fast, "startAt" | "endAt">;

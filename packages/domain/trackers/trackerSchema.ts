@@ -34,6 +34,7 @@ export const trackerSchema = z.object({
   target: amountSchema.positive().nullable().default(null),
 });
 export type Tracker = z.infer<typeof trackerSchema>;
+export type TrackerDraft = Omit<Tracker, "id">;
 
 export const trackerStepSchema = z.object({
   id: idSchema,
@@ -44,3 +45,13 @@ export const trackerStepSchema = z.object({
   at: dateTimeSchema,
 });
 export type TrackerStep = z.infer<typeof trackerStepSchema>;
+export type TrackerStepDraft = Pick<TrackerStep, "date" | "delta">;
+
+export function isMoneyType(type: TrackerType): boolean {
+  return type === "saving" || type === "payoff";
+}
+
+/** A binary tracker is done or not done, and shows no amounts. */
+export function isBinaryTracker({ type, target }: TrackerDraft): boolean {
+  return type === "bucket" && target === 1;
+}
