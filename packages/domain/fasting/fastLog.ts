@@ -50,7 +50,11 @@ export function getFastIssue(draft: FastDraft, log: FastLog, now: number) {
   if (durationIssue) return durationIssue;
   if (draft.endAt !== null && Date.parse(draft.endAt) > now) return "endInFuture";
   if (isFastExpired(draft, now)) return "expired";
+  return getConflictIssue(draft, log);
+}
 
+/** Returns null when `draft` overlaps no other fast in `log`. */
+export function getConflictIssue(draft: FastDraft, log: FastLog) {
   const conflictingFast = findConflictingFast(draft, log);
   if (!conflictingFast) return null;
   return draft.endAt === null && conflictingFast.endAt === null ? "alreadyOpen" : "overlap";

@@ -2,12 +2,7 @@ import { normalizeDigits } from "./normalizeDigits";
 import { MAX_AMOUNT } from "./trackerSchema";
 
 export type AmountIssue =
-  | "empty"
-  | "hasLetters"
-  | "notNumber"
-  | "invalidGrouping"
-  | "tooManyDecimals"
-  | "tooLarge";
+  "empty" | "hasLetters" | "notNumber" | "invalidGrouping" | "tooManyDecimals" | "tooLarge";
 
 type ParseResult = { amount: number } | { issue: AmountIssue };
 

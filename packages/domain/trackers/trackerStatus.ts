@@ -1,6 +1,6 @@
+import type { StepMonth } from "./trackerHistory";
 import type { Tracker } from "./trackerSchema";
 import { fromHundredths, toHundredths } from "./trackerTotals";
-import type { StepMonth } from "./trackerHistory";
 
 export type TrackerStatus = {
   tracker: Tracker;

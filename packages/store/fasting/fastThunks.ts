@@ -1,6 +1,11 @@
 import { toDateTime, toLocalDate } from "@ringlet/domain/dates/localDate";
-import { type FastDraft, type FastIssue, getFastIssue } from "@ringlet/domain/fasting/fastLog";
-import { fastSchema } from "@ringlet/domain/fasting/fastSchema";
+import {
+  type FastDraft,
+  type FastIssue,
+  getConflictIssue,
+  getFastIssue,
+} from "@ringlet/domain/fasting/fastLog";
+import { type Fast, fastSchema } from "@ringlet/domain/fasting/fastSchema";
 import type { AppThunk } from "../storeTypes";
 import { selectFast, selectFastLog, selectOpenFast } from "./fastSelectors";
 import { fastsSaved } from "./fastsSlice";
@@ -18,6 +23,15 @@ export function saveFast(draft: FastDraft): FastThunk {
       storedFast?.startAt === draft.startAt ? storedFast.date : toLocalDate(draft.startAt);
     dispatch(fastsSaved([fastSchema.parse({ ...draft, id: draft.id ?? createId(), date })]));
     return null;
+  };
+}
+
+/** Restores an earlier version of a fast for Undo, even an open one that has expired. */
+export function restoreFast(fast: Fast): FastThunk {
+  return (dispatch, getState) => {
+    const issue = getConflictIssue(fast, selectFastLog(getState()));
+    if (issue === null) dispatch(fastsSaved([fast]));
+    return issue;
   };
 }
 

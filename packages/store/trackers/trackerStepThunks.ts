@@ -16,7 +16,7 @@ import { selectTrackerStatus, selectTrackerStep } from "./trackerSelectors";
 import { trackerStepsDeleted, trackerStepsSaved } from "./trackerStepsSlice";
 
 /** Returns the issue, and changes nothing, when the resulting total would be invalid. */
-export type StepThunk = AppThunk<TotalIssue | null>;
+type StepThunk = AppThunk<TotalIssue | null>;
 
 /** Inserts or replaces `step`. Does nothing when its tracker has been deleted. */
 export function saveTrackerStep(step: TrackerStep): StepThunk {

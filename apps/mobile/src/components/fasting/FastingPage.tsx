@@ -1,3 +1,8 @@
+import { selectIsAgeConfirmed } from "@ringlet/store/fasting/fastSelectors";
+import { useAppSelector } from "../../hooks/storeHooks";
+import { AgeGateScreen } from "./AgeGateScreen";
+import { FastLogScreen } from "./FastLogScreen";
+
 export function FastingPage() {
-  return null;
+  return useAppSelector(selectIsAgeConfirmed) ? <FastLogScreen /> : <AgeGateScreen />;
 }

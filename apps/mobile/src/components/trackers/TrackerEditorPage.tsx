@@ -1,3 +1,64 @@
-export function TrackerEditorPage() {
-  return null;
+import { isMoneyType, trackerTypeSchema } from "@ringlet/domain/trackers/trackerSchema";
+import { useTranslation } from "react-i18next";
+import type { PageProps } from "../../navigation/routes";
+import { ChoiceGroup } from "../common/controls/ChoiceGroup";
+import { Banner } from "../common/display/Banner";
+import { ChoiceField } from "../common/forms/ChoiceField";
+import { EditorScreen } from "../common/forms/EditorScreen";
+import { FormTextField } from "../common/forms/TextField";
+import { getTrackerAppearance } from "./getTrackerAppearance";
+import { useTrackerEditorPage } from "./useTrackerEditorPage";
+
+export function TrackerEditorPage({ route }: PageProps<"TrackerEditor">) {
+  const { t } = useTranslation("trackers");
+  const { form, isNew, type, unit, unitPresets, handleTypeChange, handleUnitChange, handleSave } =
+    useTrackerEditorPage(route.params);
+  const typeOptions = trackerTypeSchema.options.map((value) => ({
+    value,
+    label: t(`types.${value}.name`),
+    icon: getTrackerAppearance(value).icon,
+  }));
+
+  return (
+    <EditorScreen title={t(isNew ? "editor.newTitle" : "editor.editTitle")} onSave={handleSave}>
+      <ChoiceField
+        label={t("editor.type")}
+        options={typeOptions}
+        value={type}
+        onChange={handleTypeChange}
+      />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t("editor.name")}
+        placeholder={t("editor.example", { example: t(`types.${type}.example`) })}
+      />
+      {type !== "bucket" && (
+        <>
+          <FormTextField
+            control={form.control}
+            name="target"
+            label={t(`types.${type}.target`)}
+            hint={t("editor.targetHint")}
+            inputMode="decimal"
+          />
+          <FormTextField
+            control={form.control}
+            name="unit"
+            label={t(isMoneyType(type) ? "editor.currency" : "editor.unit")}
+            autoCapitalize="none"
+          />
+        </>
+      )}
+      {unitPresets.length > 0 && (
+        <ChoiceGroup
+          label={t("editor.unitPresets")}
+          options={unitPresets.map((value) => ({ value, label: value }))}
+          value={unit}
+          onChange={handleUnitChange}
+        />
+      )}
+      {isMoneyType(type) && <Banner message={t("moneyNotice")} />}
+    </EditorScreen>
+  );
 }

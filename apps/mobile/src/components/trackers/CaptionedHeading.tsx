@@ -1,0 +1,11 @@
+import { AppText } from "../common/display/AppText";
+import { SectionHeading } from "../common/layout/SectionHeading";
+
+export function CaptionedHeading({ title, caption }: { title: string; caption: string | null }) {
+  const captionText = caption !== null && (
+    <AppText variant="caption" tone="textSecondary" className="my-3 text-right">
+      {caption}
+    </AppText>
+  );
+  return <SectionHeading title={title} trailing={captionText} />;
+}
