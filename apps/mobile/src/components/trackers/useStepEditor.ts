@@ -4,7 +4,6 @@ import type { TrackerStatus } from "@ringlet/domain/trackers/trackerStatus";
 import { addAmounts } from "@ringlet/domain/trackers/trackerTotals";
 import { formatAmount } from "@ringlet/i18n/describeTracker";
 import { updateTrackerStep } from "@ringlet/store/trackers/trackerStepThunks";
-import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { useAppDispatch, useToday } from "../../hooks/storeHooks";
@@ -19,8 +18,7 @@ export function useStepEditor({ tracker, total }: TrackerStatus, step: TrackerSt
   const formatters = useFormatters();
   const today = useToday();
   const { addStep, deleteStep } = useStepActions(tracker);
-  // Fixed on mount, so that the preview does not count a saved step twice while the screen closes.
-  const [baseTotal] = useState(addAmounts(total, -(step?.delta ?? 0)));
+  const baseTotal = addAmounts(total, -(step?.delta ?? 0));
   const schema = createStepFormSchema(baseTotal, formatters);
 
   function saveDraft(draft: TrackerStepDraft) {
@@ -45,6 +43,8 @@ export function useStepEditor({ tracker, total }: TrackerStatus, step: TrackerSt
   const { control } = form;
   const { field } = useController({ control, name: "operation", rules: { deps: "amount" } });
   const draft = schema.safeParse(useWatch({ control })).data;
+  // While the screen closes, `total` already includes the saved step.
+  const isSaved = form.formState.isSubmitSuccessful;
 
   function handleDelete() {
     // The keyboard would cover the snackbar that reports a rejected deletion.
@@ -55,7 +55,7 @@ export function useStepEditor({ tracker, total }: TrackerStatus, step: TrackerSt
   return {
     control,
     operationField: field,
-    nextTotal: draft ? addAmounts(baseTotal, draft.delta) : null,
+    nextTotal: draft && !isSaved ? addAmounts(baseTotal, draft.delta) : null,
     handleSave,
     handleDelete,
   };
