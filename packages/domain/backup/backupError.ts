@@ -9,6 +9,7 @@ export type BackupFailureReason =
   | "quotaExceeded"
   | "notFound"
   | "tooLarge"
+  | "unreadableKey"
   | "playServicesMissing"
   | "unknown";
 

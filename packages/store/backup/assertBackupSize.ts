@@ -1,10 +1,9 @@
 import { BackupError } from "@ringlet/domain/backup/backupError";
-
-const MAX_FILE_BYTES = 64 * 1024 * 1024;
+import { MAX_FILE_SIZE_BYTES } from "../dataTransfer/fileFormat";
 
 /** Throws when an import would refuse a file of `sizeBytes`. */
 export function assertBackupSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_FILE_BYTES) {
-    throw new BackupError("tooLarge", `sizeBytes ${sizeBytes} exceeds ${MAX_FILE_BYTES}`);
+  if (sizeBytes > MAX_FILE_SIZE_BYTES) {
+    throw new BackupError("tooLarge", `sizeBytes ${sizeBytes} exceeds ${MAX_FILE_SIZE_BYTES}`);
   }
 }

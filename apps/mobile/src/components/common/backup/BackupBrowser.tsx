@@ -10,14 +10,13 @@ import { IconTile } from "../display/IconTile";
 import { ScrollContent } from "../layout/ScrollContent";
 import { BackupList, type BackupListProps } from "./BackupList";
 import { BackupListPlaceholder } from "./BackupListPlaceholder";
-import { BackupProgress } from "./BackupProgress";
 
 type BackupBrowserProps = BackupListProps & {
   /** The alternative that a build without client ids offers. */
   notConfiguredAction: Action;
 };
 
-/** The body of a backup screen. Failures and progress stay visible while the list scrolls. */
+/** The body of a backup screen. A failure stays visible while the list scrolls. */
 export function BackupBrowser({ notConfiguredAction, ...listProps }: BackupBrowserProps) {
   const { t } = useTranslation("backup");
   const { browser } = listProps;
@@ -29,9 +28,6 @@ export function BackupBrowser({ notConfiguredAction, ...listProps }: BackupBrows
         <View className="px-4 pb-2">
           <Banner tone="error" message={describeBackupFailure(failureReason)} />
         </View>
-      )}
-      {(operation === "upload" || operation === "download" || operation === "delete") && (
-        <BackupProgress operation={operation} progress={browser.progress} />
       )}
       {status === "signedIn" ? (
         <BackupList {...listProps} />

@@ -4,7 +4,9 @@ import { View } from "react-native";
 import { IconButton } from "../controls/IconButton";
 import { AppText } from "../display/AppText";
 import { SafeAreaFrame } from "../layout/SafeAreaFrame";
+import { ScreenFooter } from "../layout/ScreenFooter";
 import { BackupBrowser } from "./BackupBrowser";
+import { BackupProgress } from "./BackupProgress";
 import { useBackupBrowser } from "./useBackupBrowser";
 
 type BackupPickerProps = {
@@ -30,6 +32,11 @@ export function BackupPicker({ onSelect, onCancel }: BackupPickerProps) {
         browser={browser}
         notConfiguredAction={{ label: t("actions.close"), onPress: onCancel }}
       />
+      {browser.operation === "download" && (
+        <ScreenFooter>
+          <BackupProgress operation="download" progress={browser.progress} />
+        </ScreenFooter>
+      )}
     </SafeAreaFrame>
   );
 }

@@ -8,7 +8,7 @@ import { downloadBackup } from "@ringlet/store/backup/downloadBackup";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useServices } from "../../../hooks/useServices";
 
-export type BackupOperation = "list" | "signIn" | "signOut" | "upload" | "download" | "delete";
+type BackupOperation = "list" | "signIn" | "signOut" | "upload" | "download" | "delete";
 export type BackupBrowserState = ReturnType<typeof useBackupBrowser>;
 
 /** The sign-in status and the list of backups. It needs neither the store nor the navigator. */
@@ -20,6 +20,7 @@ export function useBackupBrowser(onDownload: (bytes: Uint8Array) => void) {
   const [progress, setProgress] = useState(0);
   const [failureReason, setFailureReason] = useState<BackupFailureReason | null>(null);
   const isRunningRef = useRef(false);
+  const isMountedRef = useRef(false);
 
   /** Does nothing while another operation runs. Resolves to the failure reason, or to null. */
   const runOperation = useCallback(async (name: BackupOperation, task: () => Promise<void>) => {
@@ -44,7 +45,11 @@ export function useBackupBrowser(onDownload: (bytes: Uint8Array) => void) {
   }, [backupAuthorization, backupStore]);
 
   useEffect(() => {
+    isMountedRef.current = true;
     runOperation("list", loadBackups);
+    return () => {
+      isMountedRef.current = false;
+    };
   }, [runOperation, loadBackups]);
 
   return {
@@ -68,7 +73,8 @@ export function useBackupBrowser(onDownload: (bytes: Uint8Array) => void) {
       }),
     handleDownload: (backup: BackupMetadata) =>
       runOperation("download", async () => {
-        onDownload(await downloadBackup(backupStore, backup, { onProgress: setProgress }));
+        const bytes = await downloadBackup(backupStore, backup, { onProgress: setProgress });
+        if (isMountedRef.current) onDownload(bytes);
       }),
   };
 }
