@@ -2,6 +2,7 @@ import type { KeyValueStorage } from "@ringlet/platform/keyValueStorage";
 import { clear, delMany, getMany, keys as listKeys, setMany } from "idb-keyval";
 import { createSeededStorage } from "../fakes/createSeededStorage";
 import { createScenarioData, scenarioNameSchema } from "../scenarios/createScenarioData";
+import { loadImportPath } from "./loadImportPath";
 
 const indexedDbStorage: KeyValueStorage = {
   clear: () => clear(),
@@ -14,8 +15,13 @@ const indexedDbStorage: KeyValueStorage = {
   multiRemove: (keys) => delMany([...keys]),
 };
 
-/** A scenario lives in memory. Without one, data is kept in IndexedDB and survives a reload. */
+/**
+ * The data of `importPath`, or else of `scenario`, lives in memory. With neither parameter, data is
+ * kept in IndexedDB and survives a reload.
+ */
 export function createPreviewStorage(parameters: URLSearchParams): KeyValueStorage {
+  const importPath = parameters.get("importPath");
+  if (importPath !== null) return createSeededStorage(loadImportPath(importPath));
   if (!parameters.has("scenario")) return indexedDbStorage;
   const scenarioName = scenarioNameSchema.parse(parameters.get("scenario"));
   return createSeededStorage(createScenarioData(scenarioName, Date.now()));

@@ -1,12 +1,19 @@
+import { UnreadableKeyError } from "@ringlet/store/dataTransfer/exportKey";
+import type { ImportFile } from "@ringlet/store/dataTransfer/openImportFile";
+import { restoreStorage } from "@ringlet/store/dataTransfer/restoreStorage";
+import { shareStorageCopy } from "@ringlet/store/dataTransfer/storageCopy";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../hooks/useServices";
+import { useImportSource } from "../common/dataTransfer/useImportSource";
 import { useConfirm } from "../common/overlays/ConfirmProvider";
 
 export function useRecoveryPage(reload: () => Promise<boolean>) {
   const { t } = useTranslation("startup");
-  const { storage } = useServices();
+  const services = useServices();
   const confirm = useConfirm();
+  const { importSource, setImportSource, handlePickFile } = useImportSource();
+  const [isPickingBackup, setIsPickingBackup] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -20,7 +27,7 @@ export function useRecoveryPage(reload: () => Promise<boolean>) {
 
   async function resetAndReload() {
     try {
-      await storage.clear();
+      await services.storage.clear();
     } catch {
       return false;
     }
@@ -40,5 +47,41 @@ export function useRecoveryPage(reload: () => Promise<boolean>) {
     if (isConfirmed) await runRecovery(resetAndReload, t("recovery.reset.failed"));
   }
 
-  return { isBusy, errorMessage, handleRetry, handleReset };
+  async function handleSaveCopy() {
+    setIsBusy(true);
+    setErrorMessage(null);
+    try {
+      await shareStorageCopy(services);
+    } catch (error) {
+      const issue = error instanceof UnreadableKeyError ? "unreadableKey" : "failed";
+      setErrorMessage(t(`recovery.saveCopy.${issue}`));
+    }
+    setIsBusy(false);
+  }
+
+  async function handleImportClose(wasImported: boolean) {
+    setImportSource(null);
+    if (!wasImported) return;
+    setIsPickingBackup(false);
+    await runRecovery(reload, t("recovery.restore.reloadFailed"));
+  }
+
+  const importFlowProps = importSource && {
+    ...importSource,
+    replaceData: (file: ImportFile) => restoreStorage(services.storage, file),
+    onClose: handleImportClose,
+  };
+
+  return {
+    importFlowProps,
+    isPickingBackup,
+    isBusy,
+    errorMessage,
+    setIsPickingBackup,
+    handleBackupSelect: (bytes: Uint8Array) => setImportSource({ readBytes: async () => bytes }),
+    handlePickFile,
+    handleReset,
+    handleRetry,
+    handleSaveCopy,
+  };
 }

@@ -45,7 +45,12 @@ export function ImportPreviewStep({
       footer={<Button label={t("import.preview.action")} onPress={onImport} />}
       onCancel={onCancel}
     >
-      {hasSaveFailed && <Banner tone="error" message={t("import.saveFailed")} />}
+      {hasSaveFailed && (
+        <Banner
+          tone="error"
+          message={t(currentData ? "import.saveFailed" : "import.recoveryFailed")}
+        />
+      )}
       <DetailHeading
         icon={FileCheck}
         hue="blue"
