@@ -46,44 +46,58 @@ export function describeUnavailableWidget(): WidgetContent {
   };
 }
 
-export function describeWidgetDay(snapshot: WidgetSnapshot, day: WidgetDay): WidgetContent {
-  const { date, doneCount, totalCount } = day;
-  const formatters = getFormatters({ languageTag: snapshot.languageTag, uses24HourClock: null });
-  const describeProgress = (done: number) => t("progress", { done, total: totalCount });
-  const content = { ...describeUnavailableWidget(), doneCount, totalCount };
+/** Returns a function that describes a day of `snapshot`. Days share their translated texts. */
+export function createDayDescriber({ isLocked, languageTag }: WidgetSnapshot) {
+  const formatters = getFormatters({ languageTag, uses24HourClock: null });
+  const baseContent = describeUnavailableWidget();
+  const textsCache = new Map<string, string[]>();
 
-  if (snapshot.isLocked) {
-    const notice = describeNotice("locked");
-    const title = totalCount > 0 ? describeProgress(doneCount) : notice.title;
-    return { ...content, notice: { ...notice, title } };
+  /** Returns the text of each count from 0 to `total`, inclusive. */
+  function listTexts(key: string, total: number, describeCount: (count: number) => string) {
+    const cacheKey = `${key}/${total}`;
+    const texts =
+      textsCache.get(cacheKey) ??
+      Array.from({ length: total + 1 }, (_, count) => describeCount(count));
+    textsCache.set(cacheKey, texts);
+    return texts;
   }
-  return {
-    ...content,
-    dateText: formatters.formatDate(date, "weekdayDayMonth"),
-    progressTextsByDoneCount: listCounts(totalCount).map(describeProgress),
-    items: day.items.map(describeItem),
-    moods: MOODS.map((mood) => describeMood(mood, mood === day.mood)),
-    notice: describeNotice(totalCount > 0 ? "allDone" : "empty"),
-  };
-}
 
-/** Returns 0 to `maxCount`, inclusive. */
-function listCounts(maxCount: number): number[] {
-  return Array.from({ length: maxCount + 1 }, (_, count) => count);
+  function describeItem({ roomName, ...item }: WidgetItem): ItemContent {
+    const name = joinDetails(item.name, roomName);
+    const labelsByCount = listTexts(`item/${item.id}`, item.requiredCount, (count) =>
+      describeItemCount(name, count, item.requiredCount),
+    );
+    return { ...item, name, labelsByCount };
+  }
+
+  return function describeDay(day: WidgetDay): WidgetContent {
+    const { date, doneCount, totalCount } = day;
+    const describeProgress = (done: number) => t("progress", { done, total: totalCount });
+    const content = { ...baseContent, doneCount, totalCount };
+
+    if (isLocked) {
+      const notice = describeNotice("locked");
+      const title = totalCount > 0 ? describeProgress(doneCount) : notice.title;
+      return { ...content, notice: { ...notice, title } };
+    }
+    return {
+      ...content,
+      dateText: formatters.formatDate(date, "weekdayDayMonth"),
+      progressTextsByDoneCount: listTexts("progress", totalCount, describeProgress),
+      items: day.items.map(describeItem),
+      moods: MOODS.map((mood) => describeMood(mood, mood === day.mood)),
+      notice: describeNotice(totalCount > 0 ? "allDone" : "empty"),
+    };
+  };
 }
 
 function describeNotice(type: WidgetContent["notice"]["type"]): WidgetContent["notice"] {
   return { type, title: t(`${type}.title`), message: t(`${type}.message`) };
 }
 
-function describeItem({ roomName, ...item }: WidgetItem): ItemContent {
-  const name = joinDetails(item.name, roomName);
-  const total = item.requiredCount;
-  const labelsByCount = listCounts(total).map((count) => {
-    if (count === total) return t("item.done", { name });
-    return total > 1 ? t("item.partial", { name, count, total }) : t("item.pending", { name });
-  });
-  return { ...item, name, labelsByCount };
+function describeItemCount(name: string, count: number, total: number): string {
+  if (count === total) return t("item.done", { name });
+  return total > 1 ? t("item.partial", { name, count, total }) : t("item.pending", { name });
 }
 
 function describeMood(mood: Mood, isSelected: boolean): MoodContent {

@@ -5,7 +5,12 @@ import { EVERY_DAY_MASK } from "../dates/weekdays";
 import { getMaxReachableTarget } from "../habits/habitSchedule";
 import { getInterval } from "../items/intervalSchedule";
 import { getItemAppearance } from "../items/itemAppearance";
-import { type CompletableItem, getItemName, getRequiredCount } from "../items/itemSchema";
+import {
+  type CompletableItem,
+  getItemName,
+  getRequiredCount,
+  isItemActive,
+} from "../items/itemSchema";
 import { getItemStatus, type ItemStatus } from "../items/itemStatus";
 import { listRecordsInRange, type MonthlyLog } from "../records/monthlyLog";
 import type { RecordMap } from "../records/recordMap";
@@ -46,7 +51,7 @@ function isDailyItem(item: CompletableItem): boolean {
 
 function createDay(source: SnapshotSource, date: LocalDate): WidgetDay {
   const statuses = source.items
-    .filter(isDailyItem)
+    .filter((item) => isItemActive(item) && isDailyItem(item))
     .map((item) => getItemStatus(item, source.completions, date));
   const dueStatuses = statuses.filter(({ state }) => state === "due");
   const doneStatuses = statuses.filter(({ state }) => state === "done");

@@ -1,6 +1,6 @@
 import type { LocalDate } from "@ringlet/domain/dates/localDate";
 import { previewWidgetActions } from "@ringlet/domain/widget/previewWidgetActions";
-import { describeUnavailableWidget, describeWidgetDay } from "@ringlet/i18n/describeWidgetDay";
+import { createDayDescriber, describeUnavailableWidget } from "@ringlet/i18n/describeWidgetDay";
 import { type ColorScheme, createTheme } from "../../theme/theme";
 import { AndroidWidget } from "./AndroidWidget";
 import type { WidgetState } from "./widgetStorage";
@@ -14,7 +14,7 @@ export function renderAndroidWidget(
 ) {
   const days = snapshot ? previewWidgetActions(snapshot, queue) : [];
   const day = days.find((snapshotDay) => snapshotDay.date === date);
-  const content = snapshot && day ? describeWidgetDay(snapshot, day) : describeUnavailableWidget();
+  const content = snapshot && day ? createDayDescriber(snapshot)(day) : describeUnavailableWidget();
 
   function renderColorScheme(colorScheme: ColorScheme) {
     const theme = createTheme(snapshot?.look ?? "playful", colorScheme);

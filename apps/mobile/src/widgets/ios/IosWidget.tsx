@@ -152,10 +152,9 @@ export function IosWidget(entryProps: Props, environment: WidgetEnvironment) {
   function renderMood(option: IosWidgetProps["moods"][number]) {
     const { mood, isSelected } = option;
     const hue = colors.hues[option.hue];
-    // A mouth is the top or bottom segment of a circle, and is taller the further `mood` is from 3.
-    const height = 2 + 2 * Math.abs(mood - 3);
-    const mouthBounds = frame({ width: 14, height, alignment: mood > 3 ? "bottom" : "top" });
-    const flatMouth = <Image systemName="minus" size={14} color={hue.solid} />;
+    // A mouth is a horizontal slice of a circle, and is taller the further `mood` is from 3.
+    const alignment = (["top", "top", "center", "bottom", "bottom"] as const)[mood - 1];
+    const mouthBounds = frame({ width: 14, height: 2 + 2 * Math.abs(mood - 3), alignment });
     const face = (
       <ZStack modifiers={[fillParent]}>
         {renderCircle(34, hue.solid, hue.tint + fillAlpha)}
@@ -163,7 +162,7 @@ export function IosWidget(entryProps: Props, environment: WidgetEnvironment) {
           {[4, 4].map((eyeSize) => renderCircle(eyeSize, hue.solid, hue.solid))}
         </HStack>
         <ZStack modifiers={[mouthBounds, clipped(), offset({ y: 6 })]}>
-          {mood === 3 ? flatMouth : renderCircle(14, hue.solid, mood === 5 ? hue.solid : "clear")}
+          {renderCircle(14, hue.solid, mood === 3 || mood === 5 ? hue.solid : "clear")}
         </ZStack>
         <ZStack modifiers={[offset({ x: 15, y: -14 })]}>
           {isSelected && <Image systemName="checkmark.circle.fill" size={14} color={colors.text} />}

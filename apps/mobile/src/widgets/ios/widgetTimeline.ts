@@ -5,8 +5,8 @@ import { previewWidgetActions } from "@ringlet/domain/widget/previewWidgetAction
 import type { WidgetAction } from "@ringlet/domain/widget/widgetAction";
 import type { WidgetSnapshot } from "@ringlet/domain/widget/widgetSnapshotSchema";
 import {
+  createDayDescriber,
   describeUnavailableWidget,
-  describeWidgetDay,
   type MoodContent,
   type WidgetContent,
 } from "@ringlet/i18n/describeWidgetDay";
@@ -68,10 +68,11 @@ export function createWidgetTimeline(
     return { date: new Date(toTimestamp(date, "00:00")), props };
   }
 
+  const describeDay = createDayDescriber(snapshot);
   const days = previewWidgetActions(snapshot, queue);
   const dayEntries = days.map((day) => {
     const actions = queue.filter(({ date }) => date === day.date);
-    return createEntry(day.date, describeWidgetDay(snapshot, day), actions);
+    return createEntry(day.date, describeDay(day), actions);
   });
   const lastDay = days.at(-1);
   const expiryDate = lastDay ? addDays(lastDay.date, 1) : today;
