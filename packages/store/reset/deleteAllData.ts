@@ -39,6 +39,8 @@ export async function deleteAllDataWithoutStore(services: Services): Promise<Del
 
 async function deleteDataOutsideStorage(services: Services): Promise<DeletionResult> {
   try {
+    await services.fileTransfer.deleteTemporaryFiles();
+    await services.backupAuthorization.signOut();
     await deleteSecrets(services.secretStorage);
     return "deleted";
   } catch {

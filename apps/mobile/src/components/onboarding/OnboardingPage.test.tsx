@@ -1,11 +1,9 @@
 import { createMemoryStorage } from "@ringlet/dev/fakes/createMemoryStorage";
 import { EASY_START_IDEAS } from "@ringlet/ideas/starterPacks";
-import { EMPTY_USER_DATA, userDataReplaced } from "@ringlet/store/userData";
 import { openRootTab, openSettings, pressButton, pressControl } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
-import { Provider } from "react-redux";
 
 const STEP_TITLES = [
   "Welcome to Ringlet",
@@ -63,13 +61,13 @@ test("the launch after Skip opens Today", async () => {
   expect(getHeading("Today")).toBeOnTheScreen();
 });
 
-test("onboarding restarts at its first step when the user data is reset", async () => {
+test("onboarding restarts at its first step after Delete all data", async () => {
   await renderFreshInstall("Start small");
   await pressButton("Start easy");
   await openSettings();
-  const { store } = screen.UNSAFE_getByType(Provider).props;
 
-  await act(async () => store.dispatch(userDataReplaced(EMPTY_USER_DATA)));
+  await pressButton("Delete all data");
+  await pressButton("Delete for good");
 
   expect(getHeading("Welcome to Ringlet")).toBeOnTheScreen();
 });
