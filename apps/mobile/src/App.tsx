@@ -8,6 +8,8 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { AppContent } from "./AppContent";
+import { AppLockBoundary } from "./components/appLock/AppLockBoundary";
+import { AppLockContext } from "./components/common/appLock/useAppLock";
 import { ConfirmProvider } from "./components/common/overlays/ConfirmProvider";
 import { RecoveryPage } from "./components/startup/RecoveryPage";
 import { useStoreLoader } from "./components/startup/useStoreLoader";
@@ -18,7 +20,7 @@ import { useStoredLook } from "./theme/useStoredLook";
 
 export function App({ services }: { services: AppServices }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const { store, loadError, reload } = useStoreLoader(services);
+  const { appLock, store, loadError, reload, resetApp } = useStoreLoader(services);
   const look = useStoredLook(store);
 
   // The native splash screen stays until the first view is rendered.
@@ -33,15 +35,19 @@ export function App({ services }: { services: AppServices }) {
             <KeyboardProvider>
               <ThemeScope look={look} className="flex-1 bg-background">
                 <StatusBar style="auto" />
-                <ConfirmProvider>
-                  {store ? (
-                    <Provider store={store}>
-                      <AppContent />
-                    </Provider>
-                  ) : (
-                    <RecoveryPage loadError={loadError} onReload={reload} />
-                  )}
-                </ConfirmProvider>
+                <AppLockContext value={appLock}>
+                  <AppLockBoundary onDeleteAllData={resetApp}>
+                    <ConfirmProvider>
+                      {store ? (
+                        <Provider store={store}>
+                          <AppContent />
+                        </Provider>
+                      ) : (
+                        <RecoveryPage loadError={loadError} onReload={reload} />
+                      )}
+                    </ConfirmProvider>
+                  </AppLockBoundary>
+                </AppLockContext>
               </ThemeScope>
             </KeyboardProvider>
           </SafeAreaProvider>

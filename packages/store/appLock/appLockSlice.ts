@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 /**
  * A copy of the lock setting for the store's listeners. The lock counts as on until its secret has
- * been read. `App` dispatches `lockSettingChanged` after that read and after each change.
+ * been read. `syncLockSetting` updates it after that read and after each change.
  */
 export const appLockSlice = createSlice({
   name: "appLock",

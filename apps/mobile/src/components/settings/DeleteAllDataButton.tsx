@@ -3,6 +3,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "../../hooks/storeHooks";
+import { useAppLock } from "../common/appLock/useAppLock";
 import { Button } from "../common/controls/Button";
 import { useShowSnackbar } from "../common/overlays/SnackbarProvider";
 import { useConfirmDeleteAllData } from "../common/overlays/useConfirmDeleteAllData";
@@ -10,6 +11,7 @@ import { useConfirmDeleteAllData } from "../common/overlays/useConfirmDeleteAllD
 export function DeleteAllDataButton() {
   const { t } = useTranslation("settings");
   const dispatch = useAppDispatch();
+  const appLock = useAppLock();
   const confirmDeletion = useConfirmDeleteAllData();
   const showSnackbar = useShowSnackbar();
   const [isBusy, setIsBusy] = useState(false);
@@ -19,6 +21,7 @@ export function DeleteAllDataButton() {
     setIsBusy(true);
     showSnackbar(null);
     const result = await dispatch(deleteAllData());
+    await appLock.loadConfig();
     setIsBusy(false);
     showSnackbar({
       message: t(`deleteAllData.result.${result}`),

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { Modal, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ThemeScope, useTheme } from "../../../theme/ThemeScope";
+import { BackgroundCover } from "../appLock/BackgroundCover";
+import { useIsContentLocked } from "../appLock/useIsContentLocked";
 
 type ModalLayerProps = {
   label: string;
@@ -15,7 +17,10 @@ type ModalLayerProps = {
 export function ModalLayer({ label, position, onClose, children }: ModalLayerProps) {
   const { look } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLocked = useIsContentLocked();
 
+  // A native modal is drawn above the lock screen, so it is absent until the unlock.
+  if (isLocked) return null;
   return (
     <Modal
       transparent
@@ -41,6 +46,7 @@ export function ModalLayer({ label, position, onClose, children }: ModalLayerPro
           />
           {children}
         </View>
+        <BackgroundCover />
       </ThemeScope>
     </Modal>
   );

@@ -2,6 +2,7 @@ import { createContext, type ReactNode, useEffect, useMemo, useState } from "rea
 import { AccessibilityInfo } from "react-native";
 import { useRequiredContext } from "../../../hooks/useRequiredContext";
 import { useServices } from "../../../hooks/useServices";
+import { useIsContentLocked } from "../appLock/useIsContentLocked";
 import type { Action } from "../controls/Button";
 
 const SNACKBAR_DURATION_MS = 5000;
@@ -24,15 +25,16 @@ export function useShowSnackbar(): ShowSnackbar {
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const { deviceSettings } = useServices();
+  const isLocked = useIsContentLocked();
   const [content, setContent] = useState<SnackbarContent | null>(null);
   const [isPersistent, setIsPersistent] = useState(false);
   const state = useMemo(() => ({ content, isPersistent }), [content, isPersistent]);
 
   useEffect(() => {
-    if (!content) return;
+    if (!content || isLocked) return;
     AccessibilityInfo.announceForAccessibility(content.message);
     deviceSettings.isScreenReaderEnabled().then(setIsPersistent);
-  }, [content, deviceSettings]);
+  }, [content, deviceSettings, isLocked]);
 
   useEffect(() => {
     if (!content || isPersistent) return;

@@ -1,0 +1,47 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Keyboard, Platform } from "react-native";
+import { useLockState } from "../common/appLock/useAppLock";
+import { SafeAreaFrame } from "../common/layout/SafeAreaFrame";
+import { DeviceUnlockScreen } from "./DeviceUnlockScreen";
+import { ForgotPinScreen } from "./ForgotPinScreen";
+import { PinUnlock } from "./PinUnlock";
+import { UnreadableLockScreen } from "./UnreadableLockScreen";
+import type { DataDeletion } from "./useDataDeletion";
+
+/** It needs neither the store nor the navigator. */
+export function LockScreen({ deletion }: { deletion: DataDeletion }) {
+  const { t } = useTranslation("appLock");
+  const { config } = useLockState();
+  const [isPinForgotten, setIsPinForgotten] = useState(false);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  // The newest listener runs first, so the hidden navigator never receives the event.
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      if (isPinForgotten) setIsPinForgotten(false);
+      else BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isPinForgotten]);
+
+  if (!config) return <UnreadableLockScreen deletion={deletion} />;
+  if (config.method === "device") return <DeviceUnlockScreen />;
+  if (isPinForgotten) {
+    return <ForgotPinScreen deletion={deletion} onClose={() => setIsPinForgotten(false)} />;
+  }
+  return (
+    <SafeAreaFrame>
+      <PinUnlock
+        title={t("locked.title")}
+        message={t("locked.enterPin")}
+        action={{ label: t("forgotPin.action"), onPress: () => setIsPinForgotten(true) }}
+      />
+    </SafeAreaFrame>
+  );
+}
