@@ -15,6 +15,7 @@ import { useToday } from "../../../hooks/storeHooks";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useServices } from "../../../hooks/useServices";
 import { useTheme } from "../../../theme/ThemeScope";
+import { useIsContentLocked } from "../appLock/useIsContentLocked";
 import { Button } from "../controls/Button";
 import { IconButton } from "../controls/IconButton";
 import { AppText } from "../display/AppText";
@@ -52,6 +53,8 @@ export function DateTimeField({
   const { colors } = useTheme();
   const { formatDate, formatTime } = useFormatters();
   const today = useToday();
+  // Android's picker is a native dialog, which would be drawn above the lock screen.
+  const isLocked = useIsContentLocked();
   const [isOpen, setIsOpen] = useState(false);
 
   const isDate = mode === "date";
@@ -101,7 +104,7 @@ export function DateTimeField({
           />
         )}
       </View>
-      {isOpen && (
+      {isOpen && !isLocked && (
         <>
           <DateTimePicker
             mode={mode}
