@@ -30,7 +30,10 @@ const mockDrawWidget = jest.fn();
 
 // Replaces only the library's native module, so its tree builder and task wrapper run.
 jest.mock("react-native-android-widget", () => {
-  require("react-native").NativeModules.AndroidWidget = {
+  const { NativeModules, Platform } = require("react-native");
+  // The library ignores its native module on the iOS preset.
+  Platform.OS = "android";
+  NativeModules.AndroidWidget = {
     getWidgetInfo: async () => [mockWidgetInfo],
     drawWidgetById: (trees: unknown) => mockDrawWidget(trees),
   };
