@@ -3,14 +3,12 @@ import { listPeriodDates } from "@ringlet/domain/dates/period";
 import { WEEKDAY_INDEXES } from "@ringlet/domain/dates/weekdays";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useFormatters } from "../../../hooks/useFormatters";
-import { AppText } from "../display/AppText";
+import { WeekdayHeader } from "./WeekdayHeader";
 
 type MonthCalendarProps = { monthStartDate: LocalDate; renderDay(date: LocalDate): ReactNode };
 
 /** The grid of one month. Weeks start on Monday. */
 export function MonthCalendar({ monthStartDate, renderDay }: MonthCalendarProps) {
-  const { formatWeekday } = useFormatters();
   const dates = listPeriodDates("month", monthStartDate);
   const leadingCellCount = getWeekdayIndex(monthStartDate);
   const weekCount = Math.ceil((leadingCellCount + dates.length) / 7);
@@ -21,18 +19,7 @@ export function MonthCalendar({ monthStartDate, renderDay }: MonthCalendarProps)
 
   return (
     <View>
-      <View aria-hidden className="flex-row pb-1">
-        {WEEKDAY_INDEXES.map((weekdayIndex) => (
-          <AppText
-            key={weekdayIndex}
-            variant="micro"
-            tone="textSecondary"
-            className="flex-1 text-center"
-          >
-            {formatWeekday(weekdayIndex, "weekdayNarrow")}
-          </AppText>
-        ))}
-      </View>
+      <WeekdayHeader />
       {weekOffsets.map((weekOffset) => (
         <View key={weekOffset} className="flex-row">
           {WEEKDAY_INDEXES.map((weekdayIndex) => {

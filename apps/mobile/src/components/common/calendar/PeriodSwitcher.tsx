@@ -6,7 +6,13 @@ import { IconButton } from "../controls/IconButton";
 import { AppText } from "../display/AppText";
 import type { PeriodCursor } from "./usePeriodCursor";
 
-export function PeriodSwitcher({ cursor }: { cursor: PeriodCursor }) {
+type PeriodSwitcherProps = {
+  cursor: PeriodCursor;
+  /** False leaves only the arrows, for a screen whose title is the period. */
+  hasLabel?: boolean;
+};
+
+export function PeriodSwitcher({ cursor, hasLabel = true }: PeriodSwitcherProps) {
   const { t } = useTranslation();
 
   return (
@@ -17,9 +23,11 @@ export function PeriodSwitcher({ cursor }: { cursor: PeriodCursor }) {
         label={t(`calendar.previous.${cursor.unit}`)}
         onPress={() => cursor.moveBy(-1)}
       />
-      <AppText role="heading" aria-live="polite" variant="label" className="flex-1 text-center">
-        {cursor.label}
-      </AppText>
+      {hasLabel && (
+        <AppText role="heading" variant="label" className="flex-1 text-center">
+          {cursor.label}
+        </AppText>
+      )}
       <IconButton
         variant="plain"
         icon={ChevronRight}

@@ -30,6 +30,10 @@ const MOOD_DRAWINGS: Record<Mood, { hue: Hue; strokePath: string; fillPath: stri
   },
 };
 
+export function getMoodHue(mood: Mood): Hue {
+  return MOOD_DRAWINGS[mood].hue;
+}
+
 type MoodFaceProps = { mood: Mood; size: number; isFilled?: boolean };
 
 /** Decorative: the label is `moods.<mood>` in the `checkIns` namespace. */
