@@ -1,5 +1,9 @@
 import { findOverlappingFast, getDurationIssue } from "@ringlet/domain/fasting/fastValidation";
-import { sumHundredthsByTracker } from "@ringlet/domain/trackers/trackerTotals";
+import {
+  fromHundredths,
+  getTotalIssue,
+  sumHundredthsByTracker,
+} from "@ringlet/domain/trackers/trackerTotals";
 import type { FileRecords } from "./fileRecordSchemas";
 import { InvalidFieldError } from "./importError";
 
@@ -67,8 +71,10 @@ function checkSingleActiveSession(stateFields: Field[]): void {
 
 function checkTrackerTotals({ trackers, trackerSteps }: FileRecords): void {
   const totals = sumHundredthsByTracker(trackerSteps);
-  const index = trackers.findIndex(({ id }) => (totals[id] ?? 0) < 0);
-  if (index >= 0) throw new InvalidFieldError(`data.trackers[${index}]`, "negativeTotal");
+  for (const [index, { id }] of trackers.entries()) {
+    const issue = getTotalIssue(fromHundredths(totals[id] ?? 0));
+    if (issue) throw new InvalidFieldError(`data.trackers[${index}]`, issue);
+  }
 }
 
 function checkFasts({ fasts }: FileRecords): void {

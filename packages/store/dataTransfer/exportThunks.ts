@@ -1,11 +1,10 @@
 import { toDateTime, toLocalDate } from "@ringlet/domain/dates/localDate";
 import { deviceStateChanged } from "../settings/deviceStateSlice";
 import type { AppThunk } from "../storeTypes";
-import { encryptFile } from "./encryptedFile";
+import { createExportFile } from "./createExportFile";
 import { MAX_FILE_SIZE_BYTES } from "./fileFormat";
 import { loadDeviceKey } from "./passphraseThunks";
-import { createProgressReporter, type ProgressListener, scaleProgress } from "./progress";
-import { serializeUserData } from "./serializeUserData";
+import { createProgressReporter, type ProgressListener } from "./progress";
 
 /**
  * Creates the file of an export or a backup, encrypted when a passphrase is set. Rejects with an
@@ -16,19 +15,12 @@ export function createExportBytes(
 ): AppThunk<Promise<{ bytes: Uint8Array; isEncrypted: boolean }>> {
   return async (dispatch, getState, { clock, cryptoProvider }) => {
     const exportKey = await dispatch(loadDeviceKey());
-    const reportProgress = createProgressReporter(onProgress);
-    const encryptionStart = exportKey ? 0.4 : 1;
-
-    const plaintext = await serializeUserData(
-      getState().data,
-      toDateTime(clock.getTimestamp()),
-      scaleProgress(reportProgress, 0, encryptionStart),
+    const bytes = await createExportFile(
+      cryptoProvider,
+      { data: getState().data, exportedAt: toDateTime(clock.getTimestamp()), exportKey },
+      createProgressReporter(onProgress),
     );
-    if (!exportKey) return { bytes: plaintext, isEncrypted: false };
-
-    const reportEncryptionProgress = scaleProgress(reportProgress, encryptionStart, 1);
-    const bytes = await encryptFile(cryptoProvider, plaintext, exportKey, reportEncryptionProgress);
-    return { bytes, isEncrypted: true };
+    return { bytes, isEncrypted: exportKey !== null };
   };
 }
 

@@ -18,6 +18,7 @@ type FieldIssue =
   | "negativeTotal"
   | "overlapping"
   | "tooLong"
+  | "totalTooLarge"
   | "unknownReference";
 
 /** The file as a whole cannot be imported. */

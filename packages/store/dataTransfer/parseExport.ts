@@ -27,7 +27,7 @@ const envelopeSchema = z.object({
 export type ParsedExport = {
   exportedAt: string;
   data: PortableData;
-  /** The fields that are left out because Ringlet cannot read them, such as `habits.color`. */
+  /** The fields that are left out because Ringlet cannot use them, such as `habits.color`. */
   omittedPaths: string[];
 };
 
@@ -53,6 +53,7 @@ export async function parseExport(
 
   const { habits, roomTasks, chores, people } = records;
   const goals = deriveGoalsDoneAt(records);
+  const isGoalReopened = goals.some(({ doneAt }, index) => !doneAt && records.goals[index]?.doneAt);
   return {
     exportedAt,
     data: {
@@ -71,6 +72,7 @@ export async function parseExport(
     omittedPaths: [
       ...listOmittedPaths("", data, { ...records, settings }),
       ...omittedRecordPaths,
+      ...(isGoalReopened ? ["goals.doneAt"] : []),
       ...omittedSettingPaths,
     ],
   };
