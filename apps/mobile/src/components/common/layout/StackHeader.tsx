@@ -3,6 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { IconButton } from "../controls/IconButton";
 import { AppText } from "../display/AppText";
 
@@ -10,6 +11,7 @@ import { AppText } from "../display/AppText";
 export function StackHeader({ title, action }: { title?: string; action?: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <View className="flex-row items-center gap-2 px-3.5 pt-2 pb-1">
@@ -21,7 +23,7 @@ export function StackHeader({ title, action }: { title?: string; action?: ReactN
           </AppText>
         ) : null}
       </View>
-      <View className="min-w-12">{action}</View>
+      <View className={isLargeText ? "min-w-0" : "min-w-12"}>{action}</View>
     </View>
   );
 }
