@@ -49,13 +49,13 @@ export const pauseSession = () => updateActiveSession(toPausedSession);
 
 export const resumeSession = () => updateActiveSession(toResumedSession);
 
-/** Ends the active session. Returns it, or null when there is none or it is too short to keep. */
-export function finishSession(): AppThunk<FocusSession | null> {
+/** Ends the active session. `isDiscarded` is true when it was too short to keep. */
+export function finishSession(): AppThunk<{ isDiscarded: boolean }> {
   return (dispatch, getState, { clock }) => {
     const session = selectActiveSession(getState());
-    if (!session) return null;
+    if (!session) return { isDiscarded: false };
     const finishedSession = toFinishedSession(session, clock.getTimestamp());
     dispatch(finishedSession ? saveSession(finishedSession) : focusSessionsDeleted([session.id]));
-    return finishedSession;
+    return { isDiscarded: finishedSession === null };
   };
 }

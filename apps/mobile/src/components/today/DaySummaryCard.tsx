@@ -4,13 +4,18 @@ import Sun from "lucide-react-native/icons/sun";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAppSelector } from "../../hooks/storeHooks";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useTheme } from "../../theme/ThemeScope";
 import { AppText } from "../common/display/AppText";
 import { Icon } from "../common/display/Icon";
 import { Card } from "../common/layout/Card";
 import { CelebrationBurst } from "../common/progress/CelebrationBurst";
 import { ProgressRing } from "../common/progress/ProgressRing";
+import { CheckInButton } from "./CheckInButton";
 import { useDaySummary } from "./useDaySummary";
+
+/** Wrapped text would change the card's height, and move the rows below it between two taps. */
+const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 function getProgressStage({ doneCount, dueCount }: DaySummary, dueGoalCount: number) {
   if (doneCount === 0) return dueCount + dueGoalCount === 0 ? "empty" : "notStarted";
@@ -25,41 +30,50 @@ export function DaySummaryCard() {
   const { summary, isCelebrating } = useDaySummary();
   const { doneCount, dueCount, totalCount } = summary;
   const dueGoalCount = useAppSelector((state) => selectDueGoalIds(state).length);
+  const isLargeText = useIsLargeText();
+
+  const summaryText = (
+    <View accessible>
+      <AppText variant="heading" {...SINGLE_LINE_PROPS}>
+        {t(`summary.headline.${getProgressStage(summary, dueGoalCount)}`)}
+      </AppText>
+      <AppText variant="caption" tone="textSecondary" {...SINGLE_LINE_PROPS}>
+        {dueCount === 0 && dueGoalCount > 0
+          ? t("summary.dueGoals", { count: dueGoalCount })
+          : t("summary.remaining", { count: dueCount })}
+      </AppText>
+    </View>
+  );
 
   return (
-    <Card className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-3">
-      <View
-        accessible
-        role="img"
-        aria-label={t("summary.ringLabel", { done: doneCount, total: totalCount })}
-      >
-        <ProgressRing
-          progress={doneCount / Math.max(totalCount, 1)}
-          size={62}
-          strokeWidth={ringStrokeWidth + 2}
-          color={colors.accent}
-          trackColor={colors.surfaceMuted}
+    <Card className="gap-1 px-3.5 py-3">
+      <View className="flex-row items-center justify-between gap-2.5">
+        <View
+          accessible
+          role="img"
+          aria-label={t("summary.ringLabel", { done: doneCount, total: totalCount })}
         >
-          {totalCount === 0 ? (
-            <Icon icon={Sun} tone="accentText" size={24} />
-          ) : (
-            <AppText
-              variant={totalCount < 10 ? "cell" : "micro"}
-            >{`${doneCount}/${totalCount}`}</AppText>
-          )}
-        </ProgressRing>
-        {isCelebrating && <CelebrationBurst radius={52} />}
+          <ProgressRing
+            progress={doneCount / Math.max(totalCount, 1)}
+            size={62}
+            strokeWidth={ringStrokeWidth + 2}
+            color={colors.accent}
+            trackColor={colors.surfaceMuted}
+          >
+            {totalCount === 0 ? (
+              <Icon icon={Sun} tone="accentText" size={24} />
+            ) : (
+              <AppText
+                variant={totalCount < 10 ? "cell" : "micro"}
+              >{`${doneCount}/${totalCount}`}</AppText>
+            )}
+          </ProgressRing>
+          {isCelebrating && <CelebrationBurst radius={52} />}
+        </View>
+        {!isLargeText && <View className="flex-1">{summaryText}</View>}
+        <CheckInButton />
       </View>
-      <View accessible className="max-w-full grow">
-        <AppText variant="heading">
-          {t(`summary.headline.${getProgressStage(summary, dueGoalCount)}`)}
-        </AppText>
-        <AppText variant="caption" tone="textSecondary">
-          {dueCount === 0 && dueGoalCount > 0
-            ? t("summary.dueGoals", { count: dueGoalCount })
-            : t("summary.remaining", { count: dueCount })}
-        </AppText>
-      </View>
+      {isLargeText && summaryText}
     </Card>
   );
 }

@@ -1,8 +1,11 @@
+import { selectActiveSession } from "@ringlet/store/focus/focusSelectors";
 import type { TodayFilter } from "@ringlet/store/today/todaySelectors";
 import { useTranslation } from "react-i18next";
+import { useAppSelector } from "../../hooks/storeHooks";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { GroupedList } from "../common/lists/GroupedList";
 import { useCollapsibleSection } from "../common/lists/useCollapsibleSection";
+import { ActiveSessionCard } from "./ActiveSessionCard";
 import { DaySummaryCard } from "./DaySummaryCard";
 import { TodayEmptyState } from "./TodayEmptyState";
 import { TodayRow } from "./TodayRow";
@@ -12,6 +15,7 @@ import { useIsSummaryFixed } from "./useIsSummaryFixed";
 export function TodayList({ filter }: { filter: TodayFilter }) {
   const { t } = useTranslation("today");
   const isSummaryFixed = useIsSummaryFixed();
+  const activeSession = useAppSelector(selectActiveSession);
   const listedGroups = useListedGroups(filter);
   const doneEntries = useDoneEntries(filter);
 
@@ -34,9 +38,10 @@ export function TodayList({ filter }: { filter: TodayFilter }) {
   return (
     <GroupedList
       header={
-        (isEmpty || !isSummaryFixed) && (
+        (!isSummaryFixed || activeSession || isEmpty) && (
           <>
             {!isSummaryFixed && <DaySummaryCard />}
+            {activeSession && <ActiveSessionCard session={activeSession} />}
             {isEmpty && <TodayEmptyState filter={filter} isAllDone={isAllDone} />}
           </>
         )

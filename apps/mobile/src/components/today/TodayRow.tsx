@@ -1,10 +1,16 @@
 import type { ReactElement } from "react";
 import { GoalRow } from "../common/items/GoalRow";
 import { ItemRow } from "../common/items/ItemRow";
+import { DoneCheckInRow } from "./DoneCheckInRow";
+import { DoneFocusRow } from "./DoneFocusRow";
 import { DoneMilestoneRow } from "./DoneMilestoneRow";
+import { DoneWinRow } from "./DoneWinRow";
 
 /** Identifies the record of one row. The row's component selects the record itself. */
-export type TodayEntry = { type: "item" | "goal" | "milestone"; id: string };
+export type TodayEntry = {
+  type: "item" | "goal" | "milestone" | "focus" | "win" | "checkIn";
+  id: string;
+};
 
 export function TodayRow({ type, id }: TodayEntry): ReactElement {
   switch (type) {
@@ -14,5 +20,11 @@ export function TodayRow({ type, id }: TodayEntry): ReactElement {
       return <GoalRow goalId={id} />;
     case "milestone":
       return <DoneMilestoneRow milestoneId={id} />;
+    case "focus":
+      return <DoneFocusRow />;
+    case "win":
+      return <DoneWinRow winId={id} />;
+    case "checkIn":
+      return <DoneCheckInRow />;
   }
 }

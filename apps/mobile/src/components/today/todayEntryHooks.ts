@@ -1,4 +1,5 @@
 import { ITEM_GROUPS } from "@ringlet/domain/today/itemGroup";
+import { selectTodayFocusMinutes } from "@ringlet/store/focus/focusSelectors";
 import { selectDueGoalIds, selectGoalIdsReachedToday } from "@ringlet/store/goals/goalSelectors";
 import { selectMilestoneIdsDoneToday } from "@ringlet/store/goals/milestoneSelectors";
 import type { RootState } from "@ringlet/store/storeTypes";
@@ -7,11 +8,15 @@ import {
   selectListedItemIds,
   type TodayFilter,
 } from "@ringlet/store/today/todaySelectors";
+import { selectTodayWinIds } from "@ringlet/store/wins/winSelectors";
 import { shallowEqual } from "react-redux";
 import { useAppSelector } from "../../hooks/storeHooks";
 import type { TodayEntry } from "./TodayRow";
+import { useTodayMood } from "./useTodayMood";
 
 const ALL_GROUPS = [...ITEM_GROUPS, "goals"] as const;
+const FOCUS_ENTRY: TodayEntry = { type: "focus", id: "today" };
+const CHECK_IN_ENTRY: TodayEntry = { type: "checkIn", id: "today" };
 
 /** Selects only ids, so a change within one record does not re-render the list. */
 function useEntries(
@@ -37,9 +42,14 @@ export function useListedGroups(filter: TodayFilter) {
 /** Returns the entries of "Done today". A section without a filter of its own appears under All. */
 export function useDoneEntries(filter: TodayFilter): TodayEntry[] {
   const itemEntries = useEntries("item", (state) => selectCollapsedItemIds(state, filter));
+  const hasFocusTime = useAppSelector((state) => selectTodayFocusMinutes(state) > 0);
+  const hasCheckIn = useTodayMood() !== undefined;
   const otherEntries = [
     ...useEntries("goal", selectGoalIdsReachedToday),
     ...useEntries("milestone", selectMilestoneIdsDoneToday),
+    ...(hasFocusTime ? [FOCUS_ENTRY] : []),
+    ...useEntries("win", selectTodayWinIds),
+    ...(hasCheckIn ? [CHECK_IN_ENTRY] : []),
   ];
   return filter === "all" ? [...itemEntries, ...otherEntries] : itemEntries;
 }
