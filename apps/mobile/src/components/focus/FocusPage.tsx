@@ -1,16 +1,15 @@
 import { selectActiveSession } from "@ringlet/store/focus/focusSelectors";
-import List from "lucide-react-native/icons/list";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../hooks/storeHooks";
 import type { PageProps } from "../../navigation/routes";
-import { SECTION_APPEARANCE } from "../../theme/sectionAppearance";
 import { IconButton } from "../common/controls/IconButton";
 import { Screen } from "../common/layout/Screen";
 import { ScrollContent } from "../common/layout/ScrollContent";
 import { StackHeader } from "../common/layout/StackHeader";
 import { ListRow } from "../common/lists/ListRow";
 import { RowGroup } from "../common/lists/RowGroup";
+import { FocusReminderSwitch } from "../common/reminders/FocusReminderSwitch";
 import { ActiveTimer } from "./ActiveTimer";
 import { FocusTotalsCard } from "./FocusTotalsCard";
 import { IdleTimer } from "./IdleTimer";
@@ -32,13 +31,9 @@ export function FocusPage({ navigation }: PageProps<"Focus">) {
         {activeSession ? <ActiveTimer session={activeSession} /> : <IdleTimer />}
         <FocusTotalsCard />
         <RowGroup>
-          <ListRow
-            icon={List}
-            hue={SECTION_APPEARANCE.focus.hue}
-            title={t("history.title")}
-            onPress={() => navigation.navigate("FocusHistory")}
-          />
+          <ListRow title={t("history.title")} onPress={() => navigation.navigate("FocusHistory")} />
         </RowGroup>
+        <FocusReminderSwitch />
       </ScrollContent>
     </Screen>
   );
