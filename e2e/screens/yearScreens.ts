@@ -27,6 +27,13 @@ export const YEAR_SCREENS: ScreenDefinition[] = [
     },
   },
   {
+    name: "year-card",
+    async open(app) {
+      await app.openRootTab("Home");
+      await app.getControl("button", /^Year, /).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: "year-share",
     async open(app) {
       await openYear(app);

@@ -30,7 +30,7 @@ export function listCompletionActivities(
     const category = getItemGroup(record);
     for (const date in completionsByDate) {
       const amount = getDoneCount(completionsByDate[date]);
-      if (amount > 0) activities.push({ category, record, date, amount });
+      if (amount > 0) activities.push({ date, amount, category, record });
     }
   }
   return activities;

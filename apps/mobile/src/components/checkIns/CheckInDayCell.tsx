@@ -34,14 +34,14 @@ export function CheckInDayCell({ date, mood, isSelected, onPress }: CheckInDayCe
       isDisabled={isDisabled}
       onPress={onPress}
     >
-      <View className="mt-0.5 h-8 w-8 items-center justify-center rounded-full bg-muted">
+      <View className="mt-1 h-8 w-8 items-center justify-center rounded-full bg-muted">
         {mood !== undefined && <MoodFace mood={mood} size={34} />}
         {!mood && !isDisabled && <Icon icon={Plus} tone="outline" size={14} />}
       </View>
       <AppText
         variant="micro"
         tone={date === today ? "accentText" : "textSecondary"}
-        className="mt-0.5"
+        className="mt-px mb-1"
       >
         {formatNumber(getDayOfMonth(date))}
       </AppText>

@@ -2,8 +2,9 @@ import { MOODS, type Mood } from "@ringlet/domain/checkIns/checkInSchema";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { getMoodHue } from "../../theme/moodDrawings";
 import { AppText } from "../common/display/AppText";
-import { getMoodHue, MoodFace } from "../common/display/MoodFace";
+import { MoodFace } from "../common/display/MoodFace";
 import { DoneMark } from "../common/progress/DoneMark";
 
 type MoodPickerProps = { value: Mood | undefined; onChange(mood: Mood): void };
@@ -31,7 +32,7 @@ export function MoodPicker({ value, onChange }: MoodPickerProps) {
             className={`items-center active:opacity-70 ${isLargeText ? "flex-row gap-4" : "flex-1 flex-col gap-1.5"}`}
           >
             <View>
-              <MoodFace mood={mood} size={54} isFilled={isSelected} />
+              <MoodFace mood={mood} size={52} isDimmed={value !== undefined && !isSelected} />
               {isSelected && (
                 <View className="absolute -top-1.5 -right-1.5 rounded-full bg-surface p-0.5">
                   <DoneMark isAnimated hue={getMoodHue(mood)} size={20} />

@@ -22,7 +22,12 @@ export function CheckInCard() {
     >
       <View className="flex-row gap-0.5">
         {MOODS.map((mood) => (
-          <MoodFace key={mood} mood={mood} size={20} isFilled={mood === todayMood} />
+          <MoodFace
+            key={mood}
+            mood={mood}
+            size={20}
+            isDimmed={todayMood !== undefined && mood !== todayMood}
+          />
         ))}
       </View>
     </SectionCard>

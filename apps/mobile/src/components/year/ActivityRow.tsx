@@ -4,6 +4,7 @@ import { getItemAppearance } from "@ringlet/domain/items/itemAppearance";
 import { getItemName } from "@ringlet/domain/items/itemSchema";
 import type { Activity } from "@ringlet/domain/year/activity";
 import { describeDuration } from "@ringlet/i18n/describeDuration";
+import { describeDelta } from "@ringlet/i18n/describeTracker";
 import { joinDetails } from "@ringlet/i18n/joinDetails";
 import { selectRoomOfItem } from "@ringlet/store/rooms/roomSelectors";
 import type { ComponentProps } from "react";
@@ -59,10 +60,7 @@ export function ActivityRow({ activity }: { activity: Activity }) {
       case "trackers":
         return {
           title: record.name,
-          subtitle: t("activity.delta", {
-            amount: formatters.formatNumber(activity.delta),
-            unit: record.unit,
-          }),
+          subtitle: describeDelta(record, activity.delta, formatters),
           onPress: () => navigate("TrackerDetail", { trackerId: record.id }),
         };
       default: {

@@ -34,7 +34,9 @@ export function YearPage() {
           value={page.unit}
           onChange={(unit) => page.setUnit(unit)}
         />
-        <PeriodSwitcher cursor={cursor} hasLabel={false} />
+        <View className="ml-auto">
+          <PeriodSwitcher cursor={cursor} hasLabel={false} />
+        </View>
       </View>
       {page.unit === "year" ? (
         <YearHeatMap summaries={page.yearMonthSummaries} onOpenMonth={page.handleOpenMonth} />
