@@ -1,10 +1,11 @@
 import { MIN_PASSPHRASE_LENGTH } from "@ringlet/store/dataTransfer/passphraseThunks";
+import KeyRound from "lucide-react-native/icons/key-round";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import { Button } from "../common/controls/Button";
 import { PASSPHRASE_INPUT_PROPS } from "../common/dataTransfer/passphraseInputProps";
 import { usePassphraseStatus } from "../common/dataTransfer/usePassphraseStatus";
-import { AppText } from "../common/display/AppText";
+import { DetailHeading } from "../common/display/DetailHeading";
 import { FieldError } from "../common/forms/Field";
 import { FormTextField } from "../common/forms/TextField";
 import { Screen } from "../common/layout/Screen";
@@ -22,7 +23,7 @@ export function PassphrasePage() {
 
   return (
     <Screen
-      header={<StackHeader title={t(`passphrase.heading.${mode}`)} />}
+      header={<StackHeader />}
       footer={
         <>
           {saveStatus === "failed" && <FieldError message={t("passphrase.failed")} />}
@@ -31,9 +32,12 @@ export function PassphrasePage() {
       }
     >
       <ScrollContent>
-        <AppText tone="textSecondary" className="px-0.5">
-          {t(`passphrase.description.${mode}`)}
-        </AppText>
+        <DetailHeading
+          icon={KeyRound}
+          hue="violet"
+          title={t(`passphrase.heading.${mode}`)}
+          subtitle={t(`passphrase.description.${mode}`)}
+        />
         <RowGroup>
           <ListRow
             icon={TriangleAlert}

@@ -69,6 +69,7 @@ export function ImportPreviewStep({
       <AppText variant="caption" tone="textSecondary" className="px-0.5">
         {t("import.preview.note")}
       </AppText>
+      <Button variant="plain" label={t("import.preview.decline")} onPress={onCancel} />
     </ImportStepFrame>
   );
 }
