@@ -19,7 +19,7 @@ export function Banner({ message, tone = "info", action }: BannerProps) {
     >
       <Icon icon={isError ? CircleAlert : Info} tone={isError ? "danger" : "textSecondary"} />
       <View className={`flex-1 items-start ${action ? "pb-0" : "pb-3"}`}>
-        <AppText role={isError ? "alert" : undefined} variant="caption">
+        <AppText role={isError ? "alert" : undefined} variant="caption" className="max-w-full">
           {message}
         </AppText>
         {action && <TextButton {...action} />}
