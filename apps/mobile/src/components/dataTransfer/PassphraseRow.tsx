@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useTranslation } from "react-i18next";
-import { ListRow } from "../lists/ListRow";
-import { usePassphraseStatus } from "./usePassphraseStatus";
+import { usePassphraseStatus } from "../common/dataTransfer/usePassphraseStatus";
+import { ListRow } from "../common/lists/ListRow";
 
 export function PassphraseRow() {
   const { t } = useTranslation("dataTransfer");
