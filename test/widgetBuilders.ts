@@ -65,3 +65,10 @@ export const WIDGET_STATES = [
     expectedText: "Open Ringlet to see today.",
   },
 ];
+
+export const WIDGET_THEMES = [
+  ["playful", "light"],
+  ["playful", "dark"],
+  ["calm", "light"],
+  ["calm", "dark"],
+] as const;

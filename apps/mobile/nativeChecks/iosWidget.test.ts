@@ -45,3 +45,9 @@ test("the privacy manifest gives the app group reason for UserDefaults", () => {
     NSPrivacyAccessedAPITypeReasons: expect.arrayContaining(["1C8F.1"]),
   });
 });
+
+test("the app excludes the app group's preferences from device backups at launch", () => {
+  expect(readIosFile("Ringlet/AppDelegate.swift")).toMatch(
+    /didFinishLaunchingWithOptions.*"group\.app\.ringlet".*isExcludedFromBackup = true/s,
+  );
+});

@@ -7,6 +7,7 @@ import {
   TODAY,
   WIDGET_DATA,
   WIDGET_STATES,
+  WIDGET_THEMES,
 } from "@ringlet/test/widgetBuilders";
 import { AppRegistry, AppState } from "react-native";
 import tokens from "../theme/tokens.json";
@@ -77,12 +78,7 @@ beforeEach(() => {
 });
 
 describe.each([MEDIUM_HEIGHT, LARGE_HEIGHT])("at a height of %i dp", (height) => {
-  describe.each([
-    ["playful", "light"],
-    ["playful", "dark"],
-    ["calm", "light"],
-    ["calm", "dark"],
-  ] as const)("%s, %s", (look, colorScheme) => {
+  describe.each(WIDGET_THEMES)("%s, %s", (look, colorScheme) => {
     test.each(WIDGET_STATES)("draws the $name state in the theme", async (state) => {
       mockWidgetInfo.height = height;
 

@@ -13,6 +13,7 @@ import {
   TODAY,
   WIDGET_DATA,
   WIDGET_STATES,
+  WIDGET_THEMES,
 } from "@ringlet/test/widgetBuilders";
 import { describe, expect, test } from "vitest";
 import tokens from "../../theme/tokens.json";
@@ -37,12 +38,7 @@ function listButtonLabels(snapshot: WidgetSnapshot) {
 }
 
 describe.each(["systemMedium", "systemLarge"])("%s", (widgetFamily) => {
-  describe.each([
-    ["playful", "light"],
-    ["playful", "dark"],
-    ["calm", "light"],
-    ["calm", "dark"],
-  ] as const)("%s, %s", (look, colorScheme) => {
+  describe.each(WIDGET_THEMES)("%s, %s", (look, colorScheme) => {
     test.each(WIDGET_STATES)(
       "renders the $name state in the theme",
       ({ snapshot, expectedText }) => {
