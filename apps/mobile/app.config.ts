@@ -132,6 +132,10 @@ const plugins: ExpoConfig["plugins"] = [
     },
   ],
   ["expo-widgets", iosWidgetOptions],
+  [
+    "./plugins/withAppGroupBackupExclusion.ts",
+    { groupIdentifier: iosWidgetOptions.groupIdentifier },
+  ],
   ["react-native-android-widget", androidWidgetOptions],
   "react-native-quick-crypto",
 ];
