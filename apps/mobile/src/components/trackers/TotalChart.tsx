@@ -31,7 +31,7 @@ export function TotalChart({ type, dailyTotals }: TotalChartProps) {
   const maxTotal = Math.max(1, ...dailyTotals.map(({ total }) => total));
   const getPoint = ({ date, total }: DailyTotal) => [
     PADDING + ((WIDTH - 2 * PADDING) * getDayDifference(first.date, date)) / dayCount,
-    HEIGHT - PADDING - ((HEIGHT - 2 * PADDING) * total) / maxTotal,
+    HEIGHT - PADDING - ((HEIGHT - 2 * PADDING) * Math.max(0, total)) / maxTotal,
   ];
   const areaTotals = [{ ...first, total: 0 }, ...dailyTotals, { ...last, total: 0 }];
   const [lastX, lastY] = getPoint(last);
