@@ -8,6 +8,6 @@ export const TRACKER_TYPES = {
   skill: { icon: "sparkles", hue: "rose", unitKeys: ["hour", "minute", "day"] },
   certificate: { icon: "award", hue: "amber", unitKeys: ["module", "exam"] },
   saving: { icon: "piggy-bank", hue: "green", unitKeys: [] },
-  payoff: { icon: "receipt", hue: "teal", unitKeys: [] },
+  payoff: { icon: "wallet", hue: "teal", unitKeys: [] },
   bucket: { icon: "compass", hue: "violet", unitKeys: [] },
 } as const satisfies Record<TrackerType, { icon: IconName; hue: Hue; unitKeys: string[] }>;

@@ -75,7 +75,9 @@ test("a step whose date changes moves to its position in the history", async () 
 test("deleting a tracker deletes only its own steps", async () => {
   const { store } = await openTrackerStore();
   const expectedSteps = store.getState().data.trackerSteps;
-  const skillId = store.dispatch(saveTracker({ type: "skill", name: "Go", unit: "", target: null }));
+  const skillId = store.dispatch(
+    saveTracker({ type: "skill", name: "Go", unit: "", target: null }),
+  );
   store.dispatch(addTrackerStep(skillId, 1));
   store.dispatch(addTrackerStep(skillId, 1, "2027-01-01"));
 

@@ -6,6 +6,7 @@ import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../hooks/storeHooks";
+import { usePressThrottle } from "../../hooks/usePressThrottle";
 import { useTimestamp } from "../../hooks/useTimestamp";
 import { Button } from "../common/controls/Button";
 import { useFastActions } from "./useFastActions";
@@ -13,13 +14,17 @@ import { useFastActions } from "./useFastActions";
 export function FastButtons() {
   const { t } = useTranslation("fasting");
   const navigation = useNavigation();
+  const throttlePress = usePressThrottle();
   const openFast = useAppSelector(selectOpenFast);
   const now = useTimestamp(openFast ? MINUTE_MS : null);
   const { handleStart, handleEnd, handleDelete } = useFastActions();
 
-  if (!openFast) return <Button icon={Play} label={t("start")} onPress={handleStart} />;
+  if (!openFast) {
+    return <Button icon={Play} label={t("start")} onPress={() => throttlePress(handleStart)} />;
+  }
   if (!isFastExpired(openFast, now)) {
-    return <Button icon={Square} label={t("end")} onPress={() => handleEnd(openFast)} />;
+    const endOpenFast = () => handleEnd(openFast);
+    return <Button icon={Square} label={t("end")} onPress={() => throttlePress(endOpenFast)} />;
   }
   return (
     <>

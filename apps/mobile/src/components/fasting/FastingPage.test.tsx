@@ -81,6 +81,15 @@ describe("an open fast", () => {
     expect(writeSpy).not.toHaveBeenCalled();
   });
 
+  test("is not followed by another when End is double-tapped", async () => {
+    const app = await openFasting(openFast);
+
+    await pressButton("End");
+    await pressButton("Start");
+
+    expect(await app.readStoredFasts()).toHaveLength(1);
+  });
+
   test("is reopened when End is undone", async () => {
     const app = await openFasting(openFast);
     await pressButton("End");

@@ -17,5 +17,7 @@ export function DeleteTrackerButton({ tracker, stepCount }: DeleteTrackerButtonP
     onDelete: () => dispatch(trackersDeleted([tracker.id])),
   });
 
-  return <Button variant="danger" icon={Trash} label={t("delete.button")} onPress={handleDelete} />;
+  return (
+    <Button variant="danger" icon={Trash} label={t("actions.delete")} onPress={handleDelete} />
+  );
 }

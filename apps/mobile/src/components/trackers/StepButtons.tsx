@@ -5,22 +5,25 @@ import type { TrackerStatus } from "@ringlet/domain/trackers/trackerStatus";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { usePressThrottle } from "../../hooks/usePressThrottle";
 import { Button } from "../common/controls/Button";
 import { useStepActions } from "./useStepActions";
 
 export function StepButtons({ status }: { status: TrackerStatus }) {
   const { t } = useTranslation("trackers");
   const navigation = useNavigation();
+  const throttlePress = usePressThrottle();
   const isLargeText = useIsLargeText();
   const { tracker, total, isReached } = status;
   const { addStep } = useStepActions(tracker);
 
   if (isBinaryTracker(tracker)) {
+    const toggleReached = () => addStep(getStepDelta("setTotal", isReached ? 0 : 1, total));
     return (
       <Button
         variant={isReached ? "secondary" : "primary"}
         label={t(isReached ? "binary.reopen" : "binary.complete")}
-        onPress={() => addStep(getStepDelta("setTotal", isReached ? 0 : 1, total))}
+        onPress={() => throttlePress(toggleReached)}
       />
     );
   }

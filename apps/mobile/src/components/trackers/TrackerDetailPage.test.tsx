@@ -171,7 +171,7 @@ test.each(["saving", "payoff"] as const)("a %s tracker is labelled as manual", a
 
 test("deleting a tracker asks first and deletes its steps", async () => {
   const app = await openDetail({ "2027-09-01": 5, "2027-10-01": 40 });
-  await pressButton("Delete tracker");
+  await pressButton("Delete");
   expect(screen.getByText(/Its 2 entries go with it/)).toBeOnTheScreen();
 
   await pressButton("Delete for good");
