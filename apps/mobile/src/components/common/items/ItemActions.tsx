@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { getItemName, type Item } from "@ringlet/domain/items/itemSchema";
 import { selectDoneDateCount } from "@ringlet/store/completions/completionSelectors";
 import { itemsDeleted } from "@ringlet/store/items/itemsSlice";
@@ -10,8 +9,8 @@ import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppSelector } from "../../../hooks/storeHooks";
 import { Button } from "../controls/Button";
 import { Grid } from "../layout/Grid";
-import { useConfirm } from "../overlays/ConfirmProvider";
 import { useShowSnackbar } from "../overlays/SnackbarProvider";
+import { useConfirmedDelete } from "../overlays/useConfirmedDelete";
 
 type ItemActionsProps = {
   item: Item;
@@ -22,9 +21,7 @@ type ItemActionsProps = {
 /** The Archive or Restore, and Delete, buttons at the end of an item's detail screen. */
 export function ItemActions({ item, deleteMessage }: ItemActionsProps) {
   const { t } = useTranslation("items");
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const showSnackbar = useShowSnackbar();
   const doneDateCount = useAppSelector((state) => selectDoneDateCount(state, item.id));
   const name = getItemName(item);
@@ -39,17 +36,11 @@ export function ItemActions({ item, deleteMessage }: ItemActionsProps) {
     showSnackbar({ message: t("archive.restored", { name }) });
   }
 
-  async function handleDelete() {
-    const isConfirmed = await confirm({
-      title: t("delete.title", { name }),
-      message: deleteMessage ?? t("delete.message", { count: doneDateCount }),
-      confirmLabel: t("actions.confirmDelete"),
-    });
-    if (!isConfirmed) return;
-    navigation.goBack();
-    dispatch(itemsDeleted([item.id]));
-    showSnackbar({ message: t("delete.deleted", { name }) });
-  }
+  const handleDelete = useConfirmedDelete({
+    name,
+    message: deleteMessage ?? t("delete.message", { count: doneDateCount }),
+    onDelete: () => dispatch(itemsDeleted([item.id])),
+  });
 
   return (
     <Grid>
