@@ -1,24 +1,14 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import {
-  loadPassphraseStatus,
-  type PassphraseStatus,
-} from "@ringlet/store/dataTransfer/passphraseThunks";
+import { useNavigation } from "@react-navigation/native";
 import KeyRound from "lucide-react-native/icons/key-round";
-import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppDispatch } from "../../hooks/storeHooks";
+import { usePassphraseStatus } from "../common/dataTransfer/usePassphraseStatus";
 import { ListRow } from "../common/lists/ListRow";
 
 export function EncryptionRow() {
   const { t } = useTranslation("backup");
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const [status, setStatus] = useState<PassphraseStatus | null>(null);
-  useFocusEffect(
-    useCallback(() => void dispatch(loadPassphraseStatus()).then(setStatus), [dispatch]),
-  );
+  const status = usePassphraseStatus();
 
-  if (!status) return null;
   return (
     <ListRow
       icon={KeyRound}

@@ -1,6 +1,5 @@
 import { describeBackupFailure } from "@ringlet/i18n/describeBackup";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { type Action, Button } from "../controls/Button";
@@ -10,6 +9,7 @@ import { IconTile } from "../display/IconTile";
 import { ScrollContent } from "../layout/ScrollContent";
 import { BackupList, type BackupListProps } from "./BackupList";
 import { BackupListPlaceholder } from "./BackupListPlaceholder";
+import { SignInPrompt } from "./SignInPrompt";
 
 type BackupBrowserProps = BackupListProps & {
   /** The alternative that a build without client ids offers. */
@@ -35,17 +35,7 @@ export function BackupBrowser({ notConfiguredAction, ...listProps }: BackupBrows
         <ScrollContent>
           {status === null && <BackupListPlaceholder browser={browser} />}
           {status === "signedOut" && (
-            <EmptyState
-              illustration={<IconTile icon={CloudUpload} hue="blue" size={96} />}
-              title={t("signedOut.title")}
-              message={t("signedOut.message")}
-            >
-              <Button
-                label={t("signedOut.action")}
-                isBusy={operation === "signIn"}
-                onPress={browser.handleSignIn}
-              />
-            </EmptyState>
+            <SignInPrompt isBusy={operation === "signIn"} onSignIn={browser.handleSignIn} />
           )}
           {status === "notConfigured" && (
             <EmptyState

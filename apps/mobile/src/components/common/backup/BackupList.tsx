@@ -1,13 +1,11 @@
 import type { BackupMetadata } from "@ringlet/platform/backupStore";
-import Cloud from "lucide-react-native/icons/cloud";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "../controls/Button";
 import { AppText } from "../display/AppText";
 import { SectionHeading } from "../layout/SectionHeading";
 import { GroupedList } from "../lists/GroupedList";
-import { ListRow } from "../lists/ListRow";
 import { RowGroup } from "../lists/RowGroup";
+import { AccountRow } from "./AccountRow";
 import { BackupListPlaceholder } from "./BackupListPlaceholder";
 import { BackupListRow } from "./BackupListRow";
 import type { BackupBrowserState } from "./useBackupBrowser";
@@ -36,12 +34,7 @@ export function BackupList({ browser, settingsRow, onDelete }: BackupListProps) 
     <GroupedList
       header={
         <RowGroup>
-          <ListRow
-            icon={Cloud}
-            hue="blue"
-            title={t("account.title")}
-            subtitle={t("account.signedIn")}
-          />
+          <AccountRow isDisabled={isBusy} onSignOut={browser.handleSignOut} />
           {settingsRow}
         </RowGroup>
       }
@@ -55,17 +48,7 @@ export function BackupList({ browser, settingsRow, onDelete }: BackupListProps) 
           onDelete={onDelete}
         />
       )}
-      footer={
-        <>
-          {backups.length === 0 && <BackupListPlaceholder browser={browser} />}
-          <Button
-            variant="plain"
-            label={t("account.signOut")}
-            isDisabled={isBusy}
-            onPress={browser.handleSignOut}
-          />
-        </>
-      }
+      footer={backups.length === 0 && <BackupListPlaceholder browser={browser} />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { TransferProgress } from "../dataTransfer/TransferProgress";
 import { AppText } from "../display/AppText";
+import { Card } from "../layout/Card";
 
 type BackupProgressProps = { operation: "upload" | "download"; progress: number };
 
@@ -10,11 +10,11 @@ export function BackupProgress({ operation, progress }: BackupProgressProps) {
   const label = t(`progress.${operation}`);
 
   return (
-    <View className="px-1">
-      <AppText aria-hidden variant="caption" tone="textSecondary" className="text-center">
+    <Card className="px-4 pt-3">
+      <AppText aria-hidden variant="control" className="-mb-1">
         {label}
       </AppText>
       <TransferProgress label={label} progress={progress} />
-    </View>
+    </Card>
   );
 }
