@@ -21,7 +21,7 @@ export const MoodFace = memo(function MoodFace({ mood, size, isDimmed = false }:
       width={size}
       height={size}
       viewBox="0 0 48 48"
-      style={{ opacity: isDimmed ? 0.5 : 1 }}
+      style={{ opacity: isDimmed ? 0.65 : 1 }}
     >
       <Circle
         cx={24}
