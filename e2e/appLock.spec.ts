@@ -57,7 +57,7 @@ test.describe("the app lock with a PIN", () => {
     await expect(app.getControl("button", "Forgot PIN")).toBeInViewport({ ratio: 1 });
   });
 
-  test("is removed for good by Forgot PIN", async ({ app }) => {
+  test("stays off after Forgot PIN and a reload", async ({ app }) => {
     await suspendUntilLocked(app);
     await app.pressButton("Forgot PIN");
     await app.pressButton("Delete all data");

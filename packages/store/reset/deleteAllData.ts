@@ -5,7 +5,7 @@ import { EMPTY_USER_DATA, userDataReplaced } from "../userData";
 import { deleteSecrets } from "./deleteSecrets";
 
 /**
- * After `storageFailed` the records remain. After `cleanupFailed` the records are deleted, but a
+ * After `storageFailed` the records are still stored. After `cleanupFailed` they are deleted, but a
  * secret, a sign-in or a temporary file remains. Both leave the app lock on.
  */
 export type DeletionResult = "deleted" | "storageFailed" | "cleanupFailed";

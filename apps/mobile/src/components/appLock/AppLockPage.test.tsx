@@ -1,5 +1,6 @@
 import { buildLockSecrets, TEST_PIN, WRONG_PIN } from "@ringlet/test/appLockBuilders";
 import { enterPin, listHeadings, renderUnlockedApp } from "@ringlet/test/appLockInteractions";
+import { buildHabit } from "@ringlet/test/builders";
 import { openSettings, pressButton, pressControl } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
 import { screen } from "@testing-library/react-native";
@@ -41,6 +42,16 @@ describe("with a device lock", () => {
       expect(getSwitch().props.accessibilityState.checked).toBe(!isUserRecognized);
     },
   );
+
+  test("turning the lock on removes item names from the widget", async () => {
+    const { services } = await renderApp({ data: { items: [buildHabit({ name: "Stretch" })] } });
+    await openLockSettings();
+    expect(JSON.stringify(services.widgetBridge.snapshot)).toContain("Stretch");
+
+    await toggleLock();
+
+    expect(JSON.stringify(services.widgetBridge.snapshot)).not.toContain("Stretch");
+  });
 
   test("a failed write is reported and leaves the lock off", async () => {
     const { services } = await renderApp();

@@ -44,7 +44,7 @@ export function PinEntry({ title, message, action, onSubmit }: PinEntryProps) {
         >
           {errorMessage ?? message}
         </AppText>
-        <View className="min-h-8 justify-center">
+        <View className={`justify-center ${isCompact ? "min-h-8" : "min-h-12"}`}>
           {isLockedOut ? (
             <AppText role="timer" variant="label" className="text-center">
               {t("pin.countdown", { count: lockoutSeconds })}

@@ -1,5 +1,6 @@
 import { listHeadings, renderUnlockedApp } from "@ringlet/test/appLockInteractions";
 import { buildHabit } from "@ringlet/test/builders";
+import { createFakeReminders } from "@ringlet/test/createFakeReminders";
 import { createFaultyStorage } from "@ringlet/test/createFaultyStorage";
 import { openSettings, pressButton } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
@@ -19,7 +20,8 @@ test("the privacy page says what is stored and what can leave the phone", async 
 describe("Delete all data", () => {
   async function openConfirmation() {
     const storage = await createFaultyStorage({ items: [buildHabit({ reminderTime: "18:00" })] });
-    const app = await renderUnlockedApp({ storage });
+    const reminders = createFakeReminders({ permissionStatus: "granted" });
+    const app = await renderUnlockedApp({ reminders, storage });
     await openSettings();
     await pressButton("Delete all data");
     return { ...app, storage };
@@ -37,6 +39,15 @@ describe("Delete all data", () => {
     await pressButton("Cancel");
 
     expect(storage.mutatedKeys).toEqual([]);
+  });
+
+  test("cancels scheduled reminders", async () => {
+    const { reminders } = (await openConfirmation()).services;
+    expect(reminders.pendingTriggers.size).toBeGreaterThan(0);
+
+    await pressButton("Delete for good");
+
+    expect(reminders.pendingTriggers.size).toBe(0);
   });
 
   test("turns the lock off", async () => {
