@@ -3,6 +3,8 @@ import { type Destination, parseAppLink, parseDestination } from "@ringlet/domai
 import { getTriggerDestination } from "@ringlet/domain/reminders/reminderTrigger";
 import { selectIsOnboarded } from "@ringlet/store/onboarding/onboardingSelectors";
 import { useEffect, useState } from "react";
+import { useLockState } from "../components/common/appLock/useAppLock";
+import { useIsContentLocked } from "../components/common/appLock/useIsContentLocked";
 import { useAppSelector } from "../hooks/storeHooks";
 import { useServices } from "../hooks/useServices";
 import { openDestination } from "./openDestination";
@@ -10,15 +12,19 @@ import type { RootStackParamList } from "./routes";
 
 /**
  * Opens the screen that a link, an app-icon shortcut or a tapped reminder requests. The latest
- * request waits until `canNavigate` is true. A request during onboarding is ignored.
+ * request waits for the navigator and the unlock. A request during onboarding is ignored.
  */
 export function useExternalNavigation(
   navigation: NavigationContainerRef<RootStackParamList>,
-  canNavigate: boolean,
+  isNavigationReady: boolean,
 ): void {
   const { appShortcuts, incomingLinks, reminders } = useServices();
   const isOnboarded = useAppSelector(selectIsOnboarded);
   const [pendingDestination, setPendingDestination] = useState<Destination | null>(null);
+  const isLocked = useIsContentLocked();
+  // A request can arrive before the return to the foreground, which decides whether the app locks.
+  const { isForeground } = useLockState();
+  const canNavigate = isNavigationReady && isForeground && !isLocked;
 
   useEffect(() => {
     const removeCallbacks = [
