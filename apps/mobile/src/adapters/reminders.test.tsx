@@ -1,9 +1,19 @@
 import * as Notifications from "expo-notifications";
 import { createReminders } from "./reminders";
 
-// Under jest-expo, the library would warn that it runs in Expo Go.
-jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
-jest.mock("expo-notifications");
+// The library cannot load here, because jest-expo lacks its Android channel module.
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  AndroidNotificationVisibility: { PRIVATE: 2 },
+  SchedulableTriggerInputTypes: { DATE: "date", DAILY: "daily", WEEKLY: "weekly" },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const library = jest.mocked(Notifications);
 
