@@ -21,8 +21,12 @@ export const WIN_SCREENS: ScreenDefinition[] = [
   {
     name: "wins-done-today",
     async open(app) {
+      await app.pressControl("checkbox", /^Walk outside/);
+      await app.pressButton("Check in");
+      await app.pressControl("radio", "Good");
+      await app.pressButton("Back");
       await app.pressButton(/^Done today/);
-      await app.getControl("button", /, Win$/).scrollIntoViewIfNeeded();
+      await app.getControl("button", "Good, Check-in").scrollIntoViewIfNeeded();
     },
   },
 ];

@@ -3,6 +3,7 @@ import { getMonthKey } from "@ringlet/domain/dates/localDate";
 import { findRecord } from "@ringlet/domain/records/monthlyLog";
 import { compareStrings } from "@ringlet/domain/records/ordering";
 import type { RecordMap } from "@ringlet/domain/records/recordMap";
+import { getFeaturedWin } from "@ringlet/domain/wins/featuredWin";
 import type { Win } from "@ringlet/domain/wins/winSchema";
 import { createRecentMonthsSelector } from "../records/createRecentMonthsSelector";
 import type { RootState } from "../storeTypes";
@@ -14,6 +15,8 @@ export const selectWin = (state: RootState, winId: string) =>
   findRecord(selectWinLog(state), winId);
 
 export const selectHasWins = (state: RootState) => Object.keys(selectWinLog(state)).length > 0;
+
+export const selectFeaturedWin = createSelector([selectWinLog, selectToday], getFeaturedWin);
 
 /** A win has no time of day, so within one date the last saved is first. */
 function listWinsNewestFirst(wins: RecordMap<Win> = {}): Win[] {

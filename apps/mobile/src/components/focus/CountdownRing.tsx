@@ -5,6 +5,7 @@ import { joinDetails } from "@ringlet/i18n/joinDetails";
 import { selectSettings } from "@ringlet/store/settings/settingsSelectors";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../hooks/storeHooks";
+import { useTheme } from "../../theme/ThemeScope";
 import { AppText } from "../common/display/AppText";
 import { TimerRing } from "./TimerRing";
 
@@ -17,6 +18,7 @@ type CountdownRingProps = {
 
 export function CountdownRing({ kind, progress, remainingMs, isPaused }: CountdownRingProps) {
   const { t } = useTranslation("focus");
+  const { fonts } = useTheme();
   const { breakMinutes } = useAppSelector(selectSettings);
   const nextBreakText =
     kind === "focus" && t("timer.nextBreak", { duration: describeDuration(breakMinutes) });
@@ -27,7 +29,8 @@ export function CountdownRing({ kind, progress, remainingMs, isPaused }: Countdo
       <AppText
         variant="timer"
         tone={isPaused ? "textSecondary" : "text"}
-        style={{ fontVariant: ["tabular-nums"] }}
+        // Calm's title font has no tabular figures, so its digits would shift each second.
+        style={{ fontFamily: fonts.label, fontVariant: ["tabular-nums"] }}
       >
         {formatCountdown(remainingMs)}
       </AppText>

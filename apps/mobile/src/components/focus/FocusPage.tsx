@@ -3,6 +3,7 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../hooks/storeHooks";
 import type { PageProps } from "../../navigation/routes";
+import { SECTION_APPEARANCE } from "../../theme/sectionAppearance";
 import { IconButton } from "../common/controls/IconButton";
 import { Screen } from "../common/layout/Screen";
 import { ScrollContent } from "../common/layout/ScrollContent";
@@ -31,7 +32,11 @@ export function FocusPage({ navigation }: PageProps<"Focus">) {
         {activeSession ? <ActiveTimer session={activeSession} /> : <IdleTimer />}
         <FocusTotalsCard />
         <RowGroup>
-          <ListRow title={t("history.title")} onPress={() => navigation.navigate("FocusHistory")} />
+          <ListRow
+            {...SECTION_APPEARANCE.focus}
+            title={t("history.title")}
+            onPress={() => navigation.navigate("FocusHistory")}
+          />
         </RowGroup>
         <FocusReminderSwitch />
       </ScrollContent>

@@ -6,7 +6,8 @@ import { ScrollView, View } from "react-native";
 import { useToday } from "../../hooks/storeHooks";
 import { ChoiceChip } from "../common/controls/ChoiceChip";
 
-const PROMPTS_PER_DAY = 13;
+const PROMPTS_PER_ROW = 6;
+const PROMPTS_PER_DAY = 2 * PROMPTS_PER_ROW;
 
 /** Each date continues through `WIN_PROMPTS` from where the previous date stopped. */
 function listDailyPrompts(date: LocalDate) {
@@ -16,7 +17,16 @@ function listDailyPrompts(date: LocalDate) {
 
 export function PromptChips({ onSelect }: { onSelect(prompt: string): void }) {
   const { t } = useTranslation("wins");
-  const prompts = listDailyPrompts(useToday());
+  const chips = listDailyPrompts(useToday()).map(({ id, name }) => (
+    <ChoiceChip
+      key={id}
+      type="button"
+      icon={Plus}
+      label={name}
+      accessibilityLabel={t("promptLabel", { name })}
+      onPress={() => onSelect(name)}
+    />
+  ));
 
   return (
     <View className="-mx-4 -mt-2">
@@ -24,18 +34,11 @@ export function PromptChips({ onSelect }: { onSelect(prompt: string): void }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
       >
-        {prompts.map(({ id, name }) => (
-          <ChoiceChip
-            key={id}
-            type="button"
-            icon={Plus}
-            label={name}
-            accessibilityLabel={t("promptLabel", { name })}
-            onPress={() => onSelect(name)}
-          />
-        ))}
+        <View className="px-4">
+          <View className="flex-row gap-2">{chips.slice(0, PROMPTS_PER_ROW)}</View>
+          <View className="flex-row gap-2">{chips.slice(PROMPTS_PER_ROW)}</View>
+        </View>
       </ScrollView>
     </View>
   );

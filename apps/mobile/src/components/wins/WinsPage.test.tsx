@@ -58,8 +58,9 @@ test("a double tap saves one win", async () => {
 test("a win can be dated in the past", async () => {
   const { readStoredWins } = await openWins();
 
+  await enterText(TEXT_LABEL, "Rested");
   await pickDateTime("When", "2027-09-30T12:00");
-  await addWin("Rested");
+  await pressButton("Add win");
 
   expect(await readStoredWins()).toMatchObject([{ date: "2027-09-30" }]);
 });
@@ -67,8 +68,9 @@ test("a win can be dated in the past", async () => {
 test("a future date is rejected", async () => {
   await openWins();
 
+  await enterText(TEXT_LABEL, "Rested");
   await pickDateTime("When", "2027-10-15T12:00");
-  await addWin("Rested");
+  await pressButton("Add win");
 
   expect(screen.getByRole("alert")).toHaveTextContent("Choose today or an earlier day.");
 });

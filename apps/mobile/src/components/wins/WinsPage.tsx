@@ -7,6 +7,7 @@ import { FormDateTimeField } from "../common/forms/DateTimeField";
 import { Screen } from "../common/layout/Screen";
 import { StackHeader } from "../common/layout/StackHeader";
 import { MonthlyList } from "../common/lists/MonthlyList";
+import { FeaturedWinCard } from "./FeaturedWinCard";
 import { PromptChips } from "./PromptChips";
 import { useWinsPage } from "./useWinsPage";
 import { WinRow } from "./WinRow";
@@ -18,7 +19,7 @@ const MAX_FIELD_HEIGHT = 136;
 export function WinsPage() {
   const { t } = useTranslation("wins");
   const today = useToday();
-  const { control, handleAdd, handleSelectPrompt } = useWinsPage();
+  const { control, hasDraft, handleAdd, handleSelectPrompt } = useWinsPage();
 
   return (
     <Screen
@@ -30,14 +31,18 @@ export function WinsPage() {
           <>
             <WinTextField control={control} maxHeight={MAX_FIELD_HEIGHT} />
             <PromptChips onSelect={handleSelectPrompt} />
-            <FormDateTimeField
-              control={control}
-              name="date"
-              mode="date"
-              label={t("date.label")}
-              emptyLabel={t("date.today")}
-              maxDate={today}
-            />
+            {hasDraft ? (
+              <FormDateTimeField
+                control={control}
+                name="date"
+                mode="date"
+                label={t("date.label")}
+                emptyLabel={t("date.today")}
+                maxDate={today}
+              />
+            ) : (
+              <FeaturedWinCard />
+            )}
           </>
         }
         selectMonths={selectWinMonths}

@@ -51,5 +51,5 @@ export function useWinsPage() {
     setValue("text", text, { shouldDirty: true, shouldValidate: true });
   }
 
-  return { control, handleAdd, handleSelectPrompt };
+  return { control, hasDraft: isDirty, handleAdd, handleSelectPrompt };
 }
