@@ -1,4 +1,3 @@
-import { joinDetails } from "@ringlet/i18n/joinDetails";
 import { selectFeaturedWin } from "@ringlet/store/wins/winSelectors";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -22,7 +21,7 @@ export function FeaturedWinCard() {
       <View className="flex-row items-center gap-2">
         <Icon {...SECTION_APPEARANCE.wins} size={18} />
         <AppText variant="control" className="flex-1" style={{ color: solid }}>
-          {joinDetails(t("featured"), formatShortDate(win.date, today))}
+          {t("featured", { date: formatShortDate(win.date, today) })}
         </AppText>
       </View>
       <AppText variant="heading" numberOfLines={5}>
