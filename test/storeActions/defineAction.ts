@@ -7,39 +7,38 @@ import fc from "fast-check";
 export type StoreAction = { name: string; parameters: unknown[]; thunk: AppThunk };
 
 type Dispatchable = AppThunk<unknown> | UnknownAction;
-type Arbitraries<Values extends unknown[]> = {
-  [Index in keyof Values]: fc.Arbitrary<Values[Index]>;
+type Arbitraries = fc.Arbitrary<unknown>[];
+type Values<List extends Arbitraries> = {
+  [Index in keyof List]: List[Index] extends fc.Arbitrary<infer Value> ? Value : never;
 };
 
 /** Generates calls of `createAction`, with one parameter from each of `arbitraries`. */
-export function defineAction<Values extends unknown[]>(
+export function defineAction<List extends Arbitraries>(
   name: string,
-  arbitraries: [...Arbitraries<Values>],
-  createAction: (...parameters: NoInfer<Values>) => Dispatchable,
+  arbitraries: [...List],
+  createAction: (...parameters: Values<List>) => Dispatchable,
 ): fc.Arbitrary<StoreAction> {
-  return fc.tuple<Values>(...arbitraries).map((parameters) => ({
+  return fc.tuple(...arbitraries).map((parameters) => ({
     name,
     parameters,
-    thunk: (dispatch) => void dispatch(createAction(...parameters)),
+    thunk: (dispatch) => void dispatch(createAction(...(parameters as Values<List>))),
   }));
 }
 
 /** Like `defineAction`, with an existing record as the first parameter. With none, it does nothing. */
-export function defineRecordAction<T, Values extends unknown[]>(
+export function defineRecordAction<T, List extends Arbitraries>(
   name: string,
   listRecords: (data: UserData) => T[],
-  arbitraries: [...Arbitraries<Values>],
-  createAction: (record: T, ...parameters: NoInfer<Values>) => Dispatchable,
+  arbitraries: [...List],
+  createAction: (record: T, ...parameters: Values<List>) => Dispatchable,
 ): fc.Arbitrary<StoreAction> {
-  return fc
-    .tuple(fc.nat(99), fc.tuple<Values>(...arbitraries))
-    .map(([recordIndex, parameters]) => ({
-      name,
-      parameters: [recordIndex, ...parameters],
-      thunk(dispatch, getState) {
-        const records = listRecords(getState().data);
-        const record = records[recordIndex % records.length];
-        if (record) dispatch(createAction(record, ...parameters));
-      },
-    }));
+  return fc.tuple(fc.nat(99), fc.tuple(...arbitraries)).map(([recordIndex, parameters]) => ({
+    name,
+    parameters: [recordIndex, ...parameters],
+    thunk(dispatch, getState) {
+      const records = listRecords(getState().data);
+      const record = records[recordIndex % records.length];
+      if (record) dispatch(createAction(record, ...(parameters as Values<List>)));
+    },
+  }));
 }
