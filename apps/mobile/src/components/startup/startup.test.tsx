@@ -17,7 +17,7 @@ const truncatedValues = { [getPartKey("items", 1, 0)]: '{"habit-1":{"id' };
 async function renderOnFaultyStorage({ faults = {}, values = {} }) {
   const storage = await createFaultyStorage(data);
   Object.assign(storage.faults, faults);
-  for (const [key, value] of Object.entries(values)) storage.values.set(key, value);
+  for (const [key, value] of Object.entries<string>(values)) storage.values.set(key, value);
   return { storage, ...(await renderApp({ services: { storage } })) };
 }
 
