@@ -15,7 +15,7 @@ export const scenarioNameSchema = z.enum(["empty", "sample", "ten-years"]);
 export const SCENARIO_DAY_COUNTS = { sample: 150, "ten-years": 3653 };
 const DEFAULT_SEED = 1;
 
-export const ONBOARDED_USER_DATA: UserData = {
+const ONBOARDED_USER_DATA: UserData = {
   ...EMPTY_USER_DATA,
   settings: { ...EMPTY_USER_DATA.settings, onboarded: true },
 };

@@ -11,10 +11,10 @@ export type RecentMonthsSelector<T> = (
 ) => { month: MonthKey; records: T[] }[];
 
 /** `listRecords` filters and sorts one month. It runs again only when that month has changed. */
-export function createRecentMonthsSelector<T>(
+export function createRecentMonthsSelector<T, Row>(
   selectLog: (state: RootState) => MonthlyLog<T>,
-  listRecords: (records: RecordMap<T>) => T[],
-): RecentMonthsSelector<T> {
+  listRecords: (records: RecordMap<T>) => Row[],
+): RecentMonthsSelector<Row> {
   const listMemoizedRecords = weakMapMemoize(listRecords);
   return createSelector(
     [selectLog, (_state: RootState, monthCount: number) => monthCount],

@@ -1,7 +1,7 @@
 import type { Services } from "@ringlet/platform/services";
-import { flushUserData } from "../persistence/persistenceThunks";
+import { commitUserData } from "../persistence/commitUserData";
 import type { AppThunk } from "../storeTypes";
-import { EMPTY_USER_DATA, userDataReplaced } from "../userData";
+import { EMPTY_USER_DATA } from "../userData";
 import { deleteSecrets } from "./deleteSecrets";
 
 /**
@@ -13,16 +13,8 @@ export type DeletionResult = "deleted" | "storageFailed" | "cleanupFailed";
 /** The reminder and widget listeners clear their own data in response to `userDataReplaced`. */
 export function deleteAllData(): AppThunk<Promise<DeletionResult>> {
   return async (dispatch, _getState, context) => {
-    try {
-      await context.database.writeData(EMPTY_USER_DATA);
-    } catch {
-      // A rejected write may still have taken effect, so the current state is stored again.
-      await dispatch(flushUserData());
-      return "storageFailed";
-    }
-    dispatch(userDataReplaced(EMPTY_USER_DATA));
-    // A flush that was requested during the write above stores the old state. This one follows it.
-    if (!(await dispatch(flushUserData()))) return "storageFailed";
+    const isStored = await dispatch(commitUserData(EMPTY_USER_DATA)).catch(() => false);
+    if (!isStored) return "storageFailed";
     return deleteDataOutsideStorage(context);
   };
 }

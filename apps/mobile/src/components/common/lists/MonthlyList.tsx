@@ -11,10 +11,10 @@ const MONTHS_PER_PAGE = 6;
 type MonthlyListProps<Row> = {
   selectMonths: RecentMonthsSelector<Row>;
   /** Returns the text beside the name of the month that holds `records`. */
-  describeTotal(records: Row[]): string;
+  describeTotal?(records: Row[]): string;
   renderRow(record: Row): ReactNode;
   header?: ReactNode;
-  emptyState: ReactNode;
+  emptyState?: ReactNode;
 };
 
 /** A history with one section per month. It reads earlier months as the user scrolls. */
@@ -35,9 +35,11 @@ export function MonthlyList<Row extends { id: string }>({
       <SectionHeading
         title={formatDate(`${month}-01`, "monthYear")}
         trailing={
-          <AppText variant="caption" tone="textSecondary">
-            {describeTotal(records)}
-          </AppText>
+          describeTotal && (
+            <AppText variant="caption" tone="textSecondary">
+              {describeTotal(records)}
+            </AppText>
+          )
         }
       />
     ),
