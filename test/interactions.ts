@@ -1,3 +1,4 @@
+import { TAB_ROLE } from "@ringlet/mobile/src/components/common/controls/tabRole";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 type Name = string | RegExp;
@@ -31,6 +32,10 @@ export async function pressButtonTwice(name: Name) {
   await flushPendingWork();
 }
 
+export async function pressTab(name: Name) {
+  await pressControl(TAB_ROLE, name);
+}
+
 export async function enterText(label: Name, text: string) {
   await fireEventAsync(screen.getByLabelText(label), "changeText", text);
 }
@@ -57,7 +62,7 @@ export async function pickDateTime(label: string, dateTime: string) {
 
 export async function openRootTab(name: string) {
   await fireEventAsync(
-    within(screen.getByLabelText("Sections")).getByRole("tab", { name }),
+    within(screen.getByLabelText("Sections")).getByRole(TAB_ROLE, { name }),
     "press",
   );
 }

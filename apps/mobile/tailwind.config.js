@@ -16,7 +16,7 @@ module.exports = {
   presets: [require("nativewind/preset")],
   // The variables come from src/theme/ThemeScope.tsx, so no `dark:` class is needed.
   darkMode: "class",
-  corePlugins: { preflight: false },
+  corePlugins: { preflight: false, fontVariantNumeric: false },
   theme: {
     spacing: { ...pointSpacing, px: "1px" },
     colors: {

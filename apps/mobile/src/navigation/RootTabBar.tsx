@@ -6,6 +6,7 @@ import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { TAB_ROLE } from "../components/common/controls/tabRole";
 import { AppText } from "../components/common/display/AppText";
 import { Icon } from "../components/common/display/Icon";
 import type { RootTabParamList } from "./routes";
@@ -34,7 +35,7 @@ export function RootTabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Pressable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(`tabs.${name}`)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

@@ -50,7 +50,7 @@ export const Stack = createNativeStackNavigator<RootStackParamList>();
 export const PUSHED_SCREENS = (
   <>
     <Stack.Screen name="Settings" component={SettingsPage} />
-    <Stack.Screen name="Tour" component={TourPage} />
+    <Stack.Screen name="Tour" component={TourPage} options={{ fullScreenGestureEnabled: false }} />
     <Stack.Screen name="Support" component={SupportPage} />
     <Stack.Screen name="Privacy" component={PrivacyPage} />
     <Stack.Screen name="Reminders" component={RemindersPage} />

@@ -7,6 +7,7 @@ import {
   openSection,
   pressButton,
   pressControl,
+  pressTab,
 } from "@ringlet/test/interactions";
 import type { LaunchOptions } from "@ringlet/test/launchOptions";
 import { renderApp } from "@ringlet/test/renderApp";
@@ -49,7 +50,7 @@ test("the Home card shows today's mood", async () => {
 
 test("a day of an earlier month can be filled in", async () => {
   const app = await openCheckIn();
-  await pressControl("tab", "Month");
+  await pressTab("Month");
   await pressButton("Previous month");
 
   await pressControl("radio", /20 September, no check-in/);

@@ -3,7 +3,13 @@ import { createRecordMap } from "@ringlet/domain/records/recordMap";
 import { buildHabit, type UserDataOverrides } from "@ringlet/test/builders";
 import { TEST_DEVICE_SETTINGS } from "@ringlet/test/createTestServices";
 import { buildGoal, buildMilestones } from "@ringlet/test/goalBuilders";
-import { openRootTab, openSection, pressButton, pressControl } from "@ringlet/test/interactions";
+import {
+  openRootTab,
+  openSection,
+  pressButton,
+  pressControl,
+  pressTab,
+} from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
 import { screen } from "@testing-library/react-native";
 
@@ -124,7 +130,7 @@ describe("an overdue goal on Today", () => {
   });
 
   test("is listed only under All", async () => {
-    await pressControl("tab", "Habits");
+    await pressTab("Habits");
 
     expect(screen.queryByText("Run a 5K")).toBeNull();
   });

@@ -5,6 +5,7 @@ import {
   openSection,
   pressButton,
   pressControl,
+  pressTab,
 } from "@ringlet/test/interactions";
 import type { LaunchOptions } from "@ringlet/test/launchOptions";
 import { renderApp } from "@ringlet/test/renderApp";
@@ -37,7 +38,7 @@ describe("browsing", () => {
   ])("a category opened under %s starts with %s", async (filterName, expectedTitle) => {
     await openIdeas();
 
-    await pressControl("tab", filterName);
+    await pressTab(filterName);
     await pressButton(/^Learning, /);
 
     const [firstAddButton] = screen.getAllByRole("button", { name: /^Add / });
@@ -47,7 +48,7 @@ describe("browsing", () => {
   test("a collection lists its ideas", async () => {
     await openIdeas();
 
-    await pressControl("tab", "Collections");
+    await pressTab("Collections");
     await pressButton(/^Exam season, /);
 
     expect(getButton(/^Be ready for my exams, /)).toBeOnTheScreen();
@@ -68,7 +69,7 @@ describe("browsing", () => {
 describe("search", () => {
   test("results include habits while the Goals chip is selected", async () => {
     await openIdeas();
-    await pressControl("tab", "Goals");
+    await pressTab("Goals");
 
     await enterText("Search ideas", "hydrate");
 

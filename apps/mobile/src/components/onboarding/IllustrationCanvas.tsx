@@ -22,20 +22,18 @@ export function IllustrationCanvas({ height, children, overlay }: IllustrationCa
   const maxWidth = isCompact ? COMPACT_WIDTH : CANVAS_WIDTH;
 
   return (
-    <View
-      aria-hidden
-      className="w-full items-center justify-center"
-      style={{ maxWidth, aspectRatio: CANVAS_WIDTH / height }}
-    >
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${CANVAS_WIDTH} ${height}`}
-        style={{ position: "absolute" }}
-      >
-        {children}
-      </Svg>
-      {overlay}
+    <View aria-hidden className="w-full" style={{ maxWidth }}>
+      <View className="items-center justify-center" style={{ aspectRatio: CANVAS_WIDTH / height }}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${CANVAS_WIDTH} ${height}`}
+          style={{ position: "absolute" }}
+        >
+          {children}
+        </Svg>
+        {overlay}
+      </View>
     </View>
   );
 }

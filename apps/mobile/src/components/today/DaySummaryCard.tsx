@@ -15,7 +15,7 @@ import { CheckInButton } from "./CheckInButton";
 import { useDaySummary } from "./useDaySummary";
 
 /** Wrapped text would change the card's height, and move the rows below it between two taps. */
-const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
+const SINGLE_LINE_PROPS = { numberOfLines: 1 };
 
 function getProgressStage({ doneCount, dueCount }: DaySummary, dueGoalCount: number) {
   if (doneCount === 0) return dueCount + dueGoalCount === 0 ? "empty" : "notStarted";

@@ -6,7 +6,13 @@ import {
   buildRoomTask,
 } from "@ringlet/test/builders";
 import { TEST_DEVICE_SETTINGS } from "@ringlet/test/createTestServices";
-import { advanceTime, openRootTab, pressButton, pressControl } from "@ringlet/test/interactions";
+import {
+  advanceTime,
+  openRootTab,
+  pressButton,
+  pressControl,
+  pressTab,
+} from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
 import { screen } from "@testing-library/react-native";
 
@@ -95,7 +101,7 @@ test("a tab lists only its own group", async () => {
     data: { items: [habit, buildRoomTask(), buildChore()], rooms: [buildRoom()] },
   });
 
-  await pressControl("tab", "Keeping up");
+  await pressTab("Keeping up");
 
   expect(listRingLabels()).toEqual(["Water the plants"]);
 });

@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native";
 import { AppText } from "../display/AppText";
 import { Icon } from "../display/Icon";
 import type { Action } from "./Button";
+import { TAB_ROLE } from "./tabRole";
 
 type ChoiceChipProps = Action & {
   /** A `button` chip performs an action and has no selected state. */
@@ -27,7 +28,7 @@ export function ChoiceChip({
 
   return (
     <Pressable
-      role={type}
+      role={type === "tab" ? TAB_ROLE : type}
       aria-label={accessibilityLabel}
       aria-checked={type === "radio" || type === "checkbox" ? isSelected : undefined}
       aria-selected={type === "tab" ? isSelected : undefined}

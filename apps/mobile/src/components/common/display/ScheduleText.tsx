@@ -8,7 +8,7 @@ export function ScheduleText({ text }: { text: string }) {
   return (
     <View className="flex-row items-center gap-3 rounded-field bg-muted px-4 py-3">
       <Icon icon={CalendarDays} tone="accentText" />
-      <AppText aria-live="polite" variant="control" className="flex-1">
+      <AppText variant="control" className="flex-1">
         {text}
       </AppText>
     </View>

@@ -12,6 +12,7 @@ import { useTheme } from "../../../theme/ThemeScope";
 import { Button } from "../controls/Button";
 import { IconButton } from "../controls/IconButton";
 import { AppText } from "../display/AppText";
+import { useAnnouncement } from "../display/useAnnouncement";
 import { BottomSheet } from "../overlays/BottomSheet";
 import { ProgressRing } from "../progress/ProgressRing";
 
@@ -38,6 +39,7 @@ export function DayCountSheet({
   const { hues, ringStrokeWidth } = useTheme();
   const dispatch = useAppDispatch();
   const total = getRequiredCount(item);
+  useAnnouncement(t("fraction", { value: count, total }));
   const setCount = (nextCount: number) => dispatch(setCompletionCount(item.id, date, nextCount));
 
   return (
@@ -57,7 +59,7 @@ export function DayCountSheet({
           color={hues[hue].solid}
           trackColor={hues[hue].tint}
         >
-          <AppText aria-live="polite" variant="title">{`${count}/${total}`}</AppText>
+          <AppText variant="title">{`${count}/${total}`}</AppText>
         </ProgressRing>
         <IconButton
           variant="muted"

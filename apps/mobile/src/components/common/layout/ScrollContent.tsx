@@ -5,10 +5,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { type AnimatedRef, useAnimatedRef } from "react-native-reanimated";
-import { CONTENT_PADDING } from "./contentPadding";
-
-/** The distance kept between the caret and the keyboard: a footer and a field's error text. */
-const CARET_CLEARANCE = 132;
+import { CARET_CLEARANCE, CONTENT_PADDING } from "./contentPadding";
 
 /** Lets a `SortableList` scroll the page while a row is dragged. */
 export const ScrollRefContext = createContext<AnimatedRef<KeyboardAwareScrollViewRef> | undefined>(

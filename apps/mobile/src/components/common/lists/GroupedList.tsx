@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { SectionList, View } from "react-native";
-import { CONTENT_PADDING } from "../layout/contentPadding";
+import { type ScrollViewProps, SectionList, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { CARET_CLEARANCE, CONTENT_PADDING } from "../layout/contentPadding";
 
 export type ListSection<Row> = {
   key: string;
@@ -43,6 +44,7 @@ export function GroupedList<Row>({
       ListHeaderComponent={renderBlock(header)}
       ListFooterComponent={renderBlock(footer)}
       onEndReached={onEndReached}
+      renderScrollComponent={renderScrollView}
       stickySectionHeadersEnabled={false}
       initialNumToRender={14}
       windowSize={7}
@@ -55,4 +57,8 @@ export function GroupedList<Row>({
 
 function renderBlock(content: ReactNode) {
   return content ? <View className="gap-3 pb-3">{content}</View> : null;
+}
+
+function renderScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={CARET_CLEARANCE} />;
 }

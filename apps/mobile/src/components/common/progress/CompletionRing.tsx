@@ -58,11 +58,7 @@ export function CompletionRing({
           color={hues[hue].solid}
           trackColor={hues[hue].tint}
         >
-          <AppText
-            variant="micro"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >{`${count}/${requiredCount}`}</AppText>
+          <AppText variant="micro" numberOfLines={1}>{`${count}/${requiredCount}`}</AppText>
         </ProgressRing>
       )}
     </Pressable>
