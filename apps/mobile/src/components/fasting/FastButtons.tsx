@@ -1,22 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { MINUTE_MS } from "@ringlet/domain/dates/localDate";
 import { isFastExpired } from "@ringlet/domain/fasting/fastLog";
-import { selectOpenFast } from "@ringlet/store/fasting/fastSelectors";
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
 import { useTranslation } from "react-i18next";
-import { useAppSelector } from "../../hooks/storeHooks";
 import { usePressThrottle } from "../../hooks/usePressThrottle";
-import { useTimestamp } from "../../hooks/useTimestamp";
 import { Button } from "../common/controls/Button";
 import { useFastActions } from "./useFastActions";
+import { useOpenFast } from "./useOpenFast";
 
 export function FastButtons() {
   const { t } = useTranslation("fasting");
   const navigation = useNavigation();
   const throttlePress = usePressThrottle();
-  const openFast = useAppSelector(selectOpenFast);
-  const now = useTimestamp(openFast ? MINUTE_MS : null);
+  const { openFast, now } = useOpenFast();
   const { handleStart, handleEnd, handleDelete } = useFastActions();
 
   if (!openFast) {
@@ -26,13 +22,14 @@ export function FastButtons() {
     const endOpenFast = () => handleEnd(openFast);
     return <Button icon={Square} label={t("end")} onPress={() => throttlePress(endOpenFast)} />;
   }
+  const deleteOpenFast = () => handleDelete(openFast);
   return (
     <>
       <Button
         label={t("setEnd")}
         onPress={() => navigation.navigate("FastEditor", { fastId: openFast.id })}
       />
-      <Button variant="danger" label={t("delete")} onPress={() => handleDelete(openFast)} />
+      <Button variant="danger" label={t("delete")} onPress={() => throttlePress(deleteOpenFast)} />
     </>
   );
 }

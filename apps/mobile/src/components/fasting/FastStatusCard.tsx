@@ -1,27 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { isFastExpired } from "@ringlet/domain/fasting/fastLog";
 import { describeFastStart } from "@ringlet/i18n/describeFast";
-import { selectOpenFast } from "@ringlet/store/fasting/fastSelectors";
 import { useTranslation } from "react-i18next";
-import { useAppSelector, useToday } from "../../hooks/storeHooks";
+import { useToday } from "../../hooks/storeHooks";
 import { useFormatters } from "../../hooks/useFormatters";
-import { useTimestamp } from "../../hooks/useTimestamp";
 import { SECTION_APPEARANCE } from "../../theme/sectionAppearance";
 import { TextButton } from "../common/controls/TextButton";
 import { AppText } from "../common/display/AppText";
 import { IconTile } from "../common/display/IconTile";
 import { Card } from "../common/layout/Card";
 import { ElapsedTime } from "./ElapsedTime";
-
-const UPDATE_INTERVAL_MS = 1000;
+import { useOpenFast } from "./useOpenFast";
 
 export function FastStatusCard() {
   const { t } = useTranslation("fasting");
   const navigation = useNavigation();
   const formatters = useFormatters();
   const today = useToday();
-  const openFast = useAppSelector(selectOpenFast);
-  const now = useTimestamp(openFast ? UPDATE_INTERVAL_MS : null);
+  const { openFast, now } = useOpenFast();
 
   if (!openFast) {
     return <MessageCard title={t("status.idle.title")} message={t("status.idle.message")} />;

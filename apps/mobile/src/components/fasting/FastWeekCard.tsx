@@ -1,25 +1,23 @@
-import { MINUTE_MS } from "@ringlet/domain/dates/localDate";
 import { listDailyFastMinutes } from "@ringlet/domain/fasting/dailyFastMinutes";
-import { selectFastLog, selectOpenFast } from "@ringlet/store/fasting/fastSelectors";
+import { selectFastLog } from "@ringlet/store/fasting/fastSelectors";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useFormatters } from "../../hooks/useFormatters";
-import { useTimestamp } from "../../hooks/useTimestamp";
 import { SECTION_APPEARANCE } from "../../theme/sectionAppearance";
 import { PeriodSwitcher } from "../common/calendar/PeriodSwitcher";
 import { usePeriodCursor } from "../common/calendar/usePeriodCursor";
 import { AppText } from "../common/display/AppText";
 import { Card } from "../common/layout/Card";
 import { DayBarChart } from "../common/progress/DayBarChart";
+import { useOpenFast } from "./useOpenFast";
 
 export function FastWeekCard() {
   const { t } = useTranslation("fasting");
   const { formatNumber } = useFormatters();
   const cursor = usePeriodCursor("week");
   const log = useAppSelector(selectFastLog);
-  const openFast = useAppSelector(selectOpenFast);
-  const now = useTimestamp(openFast ? MINUTE_MS : null);
+  const { now } = useOpenFast();
   const days = listDailyFastMinutes(log, cursor.range, now);
   const isEmpty = days.every(({ minutes }) => minutes === 0);
 

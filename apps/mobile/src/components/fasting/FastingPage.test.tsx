@@ -110,6 +110,15 @@ describe("an open fast", () => {
     expect(getButton("1 Oct, 20:00 – 2 Oct, 10:00, 14 h")).toBeOnTheScreen();
   });
 
+  test("is not replaced by another when Delete is double-tapped", async () => {
+    const app = await openFasting(expiredFast);
+
+    await pressButton("Delete this fast");
+    await pressButton("Start");
+
+    expect(await app.readStoredFasts()).toEqual([]);
+  });
+
   test("is restored by Undo after it has expired and been deleted", async () => {
     const app = await openFasting(expiredFast);
     await pressButton("Delete this fast");

@@ -12,7 +12,9 @@ import { Grid } from "../common/layout/Grid";
 import { useShowSnackbar } from "../common/overlays/SnackbarProvider";
 import { CountdownRing } from "./CountdownRing";
 
-export function ActiveTimer({ session }: { session: FocusSession }) {
+type ActiveTimerProps = { session: FocusSession; throttlePress(handler: () => void): void };
+
+export function ActiveTimer({ session, throttlePress }: ActiveTimerProps) {
   const { t } = useTranslation("focus");
   const { wakeLock } = useServices();
   const dispatch = useAppDispatch();
@@ -33,8 +35,13 @@ export function ActiveTimer({ session }: { session: FocusSession }) {
     <>
       <SessionRing session={session} />
       <Grid>
-        <Button variant="secondary" icon={Square} label={t("controls.stop")} onPress={handleStop} />
-        <Button {...pauseToggle} />
+        <Button
+          variant="secondary"
+          icon={Square}
+          label={t("controls.stop")}
+          onPress={() => throttlePress(handleStop)}
+        />
+        <Button {...pauseToggle} onPress={() => throttlePress(pauseToggle.onPress)} />
       </Grid>
     </>
   );

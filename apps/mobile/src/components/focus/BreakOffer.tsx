@@ -1,9 +1,7 @@
 import type { FocusSession } from "@ringlet/domain/focus/focusSessionSchema";
 import { sumFocusMinutes } from "@ringlet/domain/focus/focusTotals";
 import { describeDuration } from "@ringlet/i18n/describeDuration";
-import { startSession } from "@ringlet/store/focus/focusThunks";
 import { useTranslation } from "react-i18next";
-import { useAppDispatch } from "../../hooks/storeHooks";
 import { Button } from "../common/controls/Button";
 import { AppText } from "../common/display/AppText";
 import { useAnnouncement } from "../common/display/useAnnouncement";
@@ -12,9 +10,10 @@ import { Grid } from "../common/layout/Grid";
 import { DoneMark } from "../common/progress/DoneMark";
 import { TimerRing } from "./TimerRing";
 
-export function BreakOffer({ finishedSession }: { finishedSession: FocusSession }) {
+type BreakOfferProps = { finishedSession: FocusSession; onStart(kind: FocusSession["kind"]): void };
+
+export function BreakOffer({ finishedSession, onStart }: BreakOfferProps) {
   const { t } = useTranslation("focus");
-  const dispatch = useAppDispatch();
   const title = t("timer.finished");
   const duration = describeDuration(sumFocusMinutes([finishedSession]));
   const caption = t("recorded.focus", { duration });
@@ -32,9 +31,9 @@ export function BreakOffer({ finishedSession }: { finishedSession: FocusSession 
         <Button
           variant="secondary"
           label={t("controls.focusAgain")}
-          onPress={() => dispatch(startSession("focus"))}
+          onPress={() => onStart("focus")}
         />
-        <Button label={t("controls.startBreak")} onPress={() => dispatch(startSession("break"))} />
+        <Button label={t("controls.startBreak")} onPress={() => onStart("break")} />
       </Grid>
     </>
   );

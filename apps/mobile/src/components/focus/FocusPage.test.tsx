@@ -10,13 +10,21 @@ import { listRenderedElements } from "@ringlet/test/listRenderedElements";
 import { renderApp } from "@ringlet/test/renderApp";
 import { screen } from "@testing-library/react-native";
 
+const PRESS_THROTTLE_MS = 600;
+
 const getTimer = () => screen.getByRole("timer");
 const getTimerButton = () => screen.getByRole("button", { name: /^Focus, .* left$/ });
 
-async function startFocus() {
+async function openFocus() {
   const app = await renderApp();
   await openSection("Focus");
+  return app;
+}
+
+async function startFocus() {
+  const app = await openFocus();
   await pressButton("Start");
+  await advanceTime(PRESS_THROTTLE_MS);
   return app;
 }
 
@@ -26,8 +34,7 @@ async function leaveForTab(tabName: string) {
 }
 
 async function saveTimerLength(label: string, text: string) {
-  await renderApp();
-  await openSection("Focus");
+  await openFocus();
   await pressButton("Timer lengths");
   await enterText(label, text);
   await pressButton("Save");
@@ -84,6 +91,27 @@ test("stopping within a minute explains that nothing was saved", async () => {
   await pressButton("Stop");
 
   expect(screen.getByText("That was under a minute, so it wasn’t saved")).toBeOnTheScreen();
+});
+
+test.each(["Stop", "Pause"])("a double tap on Start does not trigger %s", async (buttonName) => {
+  await openFocus();
+
+  await pressButton("Start");
+  await pressButton(buttonName);
+
+  expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen();
+});
+
+test.each([
+  ["Pause", "Resume"],
+  ["Stop", "Start"],
+])("a double tap on %s does not trigger %s", async (firstName, secondName) => {
+  await startFocus();
+
+  await pressButton(firstName);
+  await pressButton(secondName);
+
+  expect(screen.getByRole("button", { name: secondName })).toBeOnTheScreen();
 });
 
 test.each(["Pause", "Stop", "Back"])("%s releases the wake lock", async (buttonName) => {

@@ -1,7 +1,10 @@
+import type { FocusSession } from "@ringlet/domain/focus/focusSessionSchema";
 import { selectActiveSession } from "@ringlet/store/focus/focusSelectors";
+import { startSession } from "@ringlet/store/focus/focusThunks";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useTranslation } from "react-i18next";
-import { useAppSelector } from "../../hooks/storeHooks";
+import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
+import { usePressThrottle } from "../../hooks/usePressThrottle";
 import type { PageProps } from "../../navigation/routes";
 import { SECTION_APPEARANCE } from "../../theme/sectionAppearance";
 import { IconButton } from "../common/controls/IconButton";
@@ -17,7 +20,15 @@ import { IdleTimer } from "./IdleTimer";
 
 export function FocusPage({ navigation }: PageProps<"Focus">) {
   const { t } = useTranslation("focus");
+  const dispatch = useAppDispatch();
   const activeSession = useAppSelector(selectActiveSession);
+  // Shared by both timers, because Start and Stop replace each other at the same position.
+  const throttlePress = usePressThrottle();
+
+  function handleStart(kind: FocusSession["kind"]) {
+    throttlePress(() => dispatch(startSession(kind)));
+  }
+
   const settingsButton = (
     <IconButton
       icon={SlidersHorizontal}
@@ -29,7 +40,11 @@ export function FocusPage({ navigation }: PageProps<"Focus">) {
   return (
     <Screen header={<StackHeader title={t("sections.focus")} action={settingsButton} />}>
       <ScrollContent>
-        {activeSession ? <ActiveTimer session={activeSession} /> : <IdleTimer />}
+        {activeSession ? (
+          <ActiveTimer session={activeSession} throttlePress={throttlePress} />
+        ) : (
+          <IdleTimer onStart={handleStart} />
+        )}
         <FocusTotalsCard />
         <RowGroup>
           <ListRow

@@ -7,6 +7,9 @@ import { AppText } from "../common/display/AppText";
 import { SESSION_APPEARANCE } from "../common/focus/sessionAppearance";
 import { ProgressRing } from "../common/progress/ProgressRing";
 
+/** 20% opacity in hexadecimal. A hue's `tint` has too little contrast with the screen background. */
+const TRACK_ALPHA = "33";
+
 type TimerRingProps = {
   kind: FocusSession["kind"];
   progress: number;
@@ -18,7 +21,7 @@ type TimerRingProps = {
 export function TimerRing({ kind, progress, caption, children }: TimerRingProps) {
   const { hues, ringStrokeWidth } = useTheme();
   const isLargeText = useIsLargeText();
-  const { solid, tint } = hues[SESSION_APPEARANCE[kind].hue];
+  const { solid } = hues[SESSION_APPEARANCE[kind].hue];
   const captionText = (
     <AppText variant="caption" tone="textSecondary" className="text-center">
       {caption}
@@ -32,7 +35,7 @@ export function TimerRing({ kind, progress, caption, children }: TimerRingProps)
         size={260}
         strokeWidth={2 * ringStrokeWidth + 2}
         color={solid}
-        trackColor={tint}
+        trackColor={solid + TRACK_ALPHA}
       >
         <View className="max-w-52 items-center">
           {children}
