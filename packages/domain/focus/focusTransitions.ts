@@ -9,11 +9,18 @@ export function toPausedSession(session: FocusSession, now: number): FocusSessio
   return { ...session, state: "paused", pausedAt: toDateTime(now) };
 }
 
+/** Keeps the elapsed time. `startAt` changes only when the clock was set back too far for that. */
 export function toResumedSession(session: FocusSession, now: number): FocusSession {
   if (session.pausedAt === null) return session;
-  // The sum is negative when the clock was set back during the pause.
-  const pausedMs = Math.max(session.pausedMs + now - Date.parse(session.pausedAt), 0);
-  return { ...session, state: "running", pausedAt: null, pausedMs };
+  const originTimestamp = now - getElapsedMs(session, now);
+  const startTimestamp = Math.min(Date.parse(session.startAt), originTimestamp);
+  return {
+    ...session,
+    state: "running",
+    startAt: toDateTime(startTimestamp),
+    pausedAt: null,
+    pausedMs: originTimestamp - startTimestamp,
+  };
 }
 
 /** Ends `session` at the last instant that it ran. Returns null when it is too short to keep. */

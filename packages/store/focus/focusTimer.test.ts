@@ -135,14 +135,16 @@ test("a change of focusMinutes does not affect the running session", async () =>
   expect(listRecordedMinutes(store)).toEqual([25]);
 });
 
-test("a session resumes after the clock was set back during its pause", async () => {
+test("a session keeps its elapsed time when the clock is set back during its pause", async () => {
   const { store } = await startFocus();
+  await advanceMinutes(10);
   store.dispatch(pauseSession());
   vi.setSystemTime(Date.now() - HOUR_MS);
 
   store.dispatch(resumeSession());
+  await advanceMinutes(15);
 
-  expect(selectActiveSession(store.getState())).toMatchObject({ state: "running", pausedMs: 0 });
+  expect(listRecordedMinutes(store)).toEqual([25]);
 });
 
 test("a session across midnight counts on its start date", async () => {
