@@ -15,15 +15,16 @@ const t = i18n.getFixedT(null, "common");
 export function describeFieldIssue(
   issue: FieldIssue,
   field: string = t("validation.defaultField"),
+  formatLimit: (limit: number) => string = String,
 ): string {
   const isText = issue.origin === "string";
   if (issue.code === "too_big") {
-    const limit = Number(issue.maximum);
+    const limit = formatLimit(Number(issue.maximum));
     return t(isText ? "validation.tooLong" : "validation.tooLarge", { field, limit });
   }
   if (issue.code === "too_small") {
-    const limit = Number(issue.minimum);
-    if (isText && limit === 1) return t("validation.required", { field });
+    if (isText && issue.minimum === 1) return t("validation.required", { field });
+    const limit = formatLimit(Number(issue.minimum));
     return t(isText ? "validation.tooShort" : "validation.tooSmall", { field, limit });
   }
   const isNumeric = issue.expected === "number" || issue.expected === "int";

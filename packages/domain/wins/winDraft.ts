@@ -8,11 +8,6 @@ export const winDraftSchema = winSchema.pick({ text: true }).extend({
 });
 export type WinDraft = z.infer<typeof winDraftSchema>;
 
-/** Counts as `winSchema` does: in code points, without leading and trailing whitespace. */
-export function countWinCharacters(text: string): number {
-  return [...text.trim()].length;
-}
-
 /** Keeps any existing `text`, and adds `prompt` on a new line. */
 export function appendPrompt(text: string, prompt: string): string {
   return `${text.trimEnd()}\n${prompt}`.trimStart();

@@ -9,7 +9,7 @@ import type { Tracker } from "../trackers/trackerSchema";
 import type { Win } from "../wins/winSchema";
 
 /**
- * One thing done on one date: a row in the day's list, and 1 in the count that sets its shade.
+ * One record on one date: a row in the day's list, and 1 in the count that sets its heat level.
  * A fast is not an activity, so it reaches neither the heat-map nor the shared text.
  */
 export type Activity = {

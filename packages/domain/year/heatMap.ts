@@ -4,7 +4,7 @@ import type { MonthSummary } from "./periodSummary";
 export const HEAT_LEVELS = [0, 1, 2, 3, 4] as const;
 export type HeatLevel = (typeof HEAT_LEVELS)[number];
 
-/** The lowest activity count of each level. It is fixed, so a busy day never fades the others. */
+/** The lowest activity count of each level. It is fixed, so no date affects the level of another. */
 export const MIN_COUNTS_BY_LEVEL = [0, 1, 3, 6, 10] as const;
 
 export type HeatMapCell = { weekIndex: number; weekdayIndex: number; level: HeatLevel };

@@ -12,6 +12,7 @@ import {
 import type { LaunchOptions } from "@ringlet/test/launchOptions";
 import { renderApp } from "@ringlet/test/renderApp";
 import { screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 const checkIn = buildCheckIn({ note: "Sunny" });
 const data = { checkIns: createMonthlyLog([checkIn]) };
@@ -80,6 +81,15 @@ describe("deleting", () => {
 
     expect(getNoteInput()).toHaveDisplayValue("");
     expect(await app.readCheckIns()).toEqual([]);
+  });
+
+  test("dismisses the keyboard, which would cover Undo", async () => {
+    await openCheckIn({ data });
+    const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+    await pressButton("Delete check-in");
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test("Undo restores the mood and the latest text", async () => {
@@ -162,7 +172,7 @@ describe("a note with a mood", () => {
     await enterText("Note", LONG_NOTE);
     await advanceTime(500);
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/^Note can be up to 1,?000 characters/);
+    expect(screen.getByRole("alert")).toHaveTextContent("Note can be up to 1,000 characters.");
     expect(getNoteInput()).toHaveDisplayValue(LONG_NOTE);
     expect(await app.readCheckIns()).toEqual([checkIn]);
   });

@@ -1,4 +1,5 @@
 import { MAX_NOTE_LENGTH } from "@ringlet/domain/checkIns/checkInSchema";
+import { countCharacters } from "@ringlet/domain/records/countCharacters";
 import { joinDetails } from "@ringlet/i18n/joinDetails";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../hooks/useFormatters";
@@ -16,7 +17,7 @@ export function NoteField({ note, error, hasMood, isDirty, onChange }: NoteField
   const { t } = useTranslation("checkIns");
   const { formatNumber } = useFormatters();
   const counter = t("fraction", {
-    value: formatNumber(Array.from(note.trim()).length),
+    value: formatNumber(countCharacters(note)),
     total: formatNumber(MAX_NOTE_LENGTH),
   });
 

@@ -3,6 +3,7 @@ import type { Mood } from "@ringlet/domain/checkIns/checkInSchema";
 import type { LocalDate } from "@ringlet/domain/dates/localDate";
 import { deleteCheckIn, saveCheckIn } from "@ringlet/store/checkIns/checkInThunks";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { useAppDispatch, useToday } from "../../hooks/storeHooks";
 import { useCompletionHaptic } from "../../hooks/useCompletionHaptic";
 import type { PageProps } from "../../navigation/routes";
@@ -43,6 +44,8 @@ export function useCheckInPage({ navigation, route }: PageProps<"CheckIn">) {
   }
 
   async function handleDelete() {
+    // The keyboard would cover the snackbar that offers Undo.
+    Keyboard.dismiss();
     if (!(await closeDraft())) return;
     const deletedCheckIn = dispatch(deleteCheckIn(date));
     if (deletedCheckIn) showUndo(t("deleted"), () => dispatch(saveCheckIn(deletedCheckIn)));

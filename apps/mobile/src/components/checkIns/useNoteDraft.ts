@@ -8,6 +8,7 @@ import { flushUserData } from "@ringlet/store/persistence/persistenceThunks";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
+import { useFormatters } from "../../hooks/useFormatters";
 import { useServices } from "../../hooks/useServices";
 import { useConfirm } from "../common/overlays/ConfirmProvider";
 import { useStableCallback } from "./useStableCallback";
@@ -21,6 +22,7 @@ const AUTOSAVE_DELAY_MS = 500;
 export function useNoteDraft(selectedDate: LocalDate) {
   const { t } = useTranslation("checkIns");
   const { lifecycle } = useServices();
+  const { formatNumber } = useFormatters();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const [draft, setDraft] = useState<{ date: LocalDate; note: string } | null>(null);
@@ -31,7 +33,7 @@ export function useNoteDraft(selectedDate: LocalDate) {
   const note = draft?.note ?? storedNote;
   const isDirty = note.trim() !== storedNote;
   const noteError = checkInSchema.shape.note.safeParse(note, {
-    error: (issue) => describeFieldIssue(issue, t("note.label")),
+    error: (issue) => describeFieldIssue(issue, t("note.label"), formatNumber),
   }).error?.issues[0]?.message;
 
   /** Returns false when `note` cannot be stored: it is invalid, or `date` has no mood yet. */

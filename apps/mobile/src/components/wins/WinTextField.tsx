@@ -1,4 +1,5 @@
-import { countWinCharacters, type WinDraft } from "@ringlet/domain/wins/winDraft";
+import { countCharacters } from "@ringlet/domain/records/countCharacters";
+import type { WinDraft } from "@ringlet/domain/wins/winDraft";
 import { MAX_WIN_LENGTH } from "@ringlet/domain/wins/winSchema";
 import { type Control, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -9,7 +10,7 @@ type WinTextFieldProps = { control: Control<WinDraft, unknown, WinDraft>; maxHei
 /** It has no `maxLength`, which would silently cut pasted text. */
 export function WinTextField({ control, maxHeight }: WinTextFieldProps) {
   const { t } = useTranslation("wins");
-  const length = countWinCharacters(useWatch({ control, name: "text" }));
+  const length = countCharacters(useWatch({ control, name: "text" }));
 
   return (
     <FormTextField
