@@ -13,7 +13,7 @@ import { EditorScreen } from "../common/forms/EditorScreen";
 import { FormTextField } from "../common/forms/TextField";
 import { Card } from "../common/layout/Card";
 import { ListRow } from "../common/lists/ListRow";
-import { getTrackerAppearance } from "./getTrackerAppearance";
+import { getTrackerAppearance } from "../common/trackers/getTrackerAppearance";
 import { useStepEditor } from "./useStepEditor";
 
 /** Edits `step`, or creates a step when it is null. */

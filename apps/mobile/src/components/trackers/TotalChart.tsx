@@ -9,7 +9,7 @@ import { useFormatters } from "../../hooks/useFormatters";
 import { useTheme } from "../../theme/ThemeScope";
 import { AppText } from "../common/display/AppText";
 import { Card } from "../common/layout/Card";
-import { getTrackerAppearance } from "./getTrackerAppearance";
+import { getTrackerAppearance } from "../common/trackers/getTrackerAppearance";
 
 const WIDTH = 320;
 const HEIGHT = 90;

@@ -10,7 +10,7 @@ import { DetailHeading } from "../common/display/DetailHeading";
 import { DeletedRecordScreen } from "../common/layout/DeletedRecordScreen";
 import { Screen } from "../common/layout/Screen";
 import { StackHeader } from "../common/layout/StackHeader";
-import { getTrackerAppearance } from "./getTrackerAppearance";
+import { getTrackerAppearance } from "../common/trackers/getTrackerAppearance";
 import { StepButtons } from "./StepButtons";
 import { StepHistory } from "./StepHistory";
 import { TrackerProgressCard } from "./TrackerProgressCard";

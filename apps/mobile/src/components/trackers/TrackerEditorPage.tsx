@@ -6,7 +6,7 @@ import { Banner } from "../common/display/Banner";
 import { ChoiceField } from "../common/forms/ChoiceField";
 import { EditorScreen } from "../common/forms/EditorScreen";
 import { FormTextField } from "../common/forms/TextField";
-import { getTrackerAppearance } from "./getTrackerAppearance";
+import { getTrackerAppearance } from "../common/trackers/getTrackerAppearance";
 import { useTrackerEditorPage } from "./useTrackerEditorPage";
 
 export function TrackerEditorPage({ route }: PageProps<"TrackerEditor">) {

@@ -5,7 +5,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../hooks/useFormatters";
-import { getTrackerAppearance } from "./getTrackerAppearance";
+import { getTrackerAppearance } from "../common/trackers/getTrackerAppearance";
 import { StatusCard } from "./StatusCard";
 import { TotalCard } from "./TotalCard";
 

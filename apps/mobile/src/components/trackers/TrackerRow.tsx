@@ -5,7 +5,7 @@ import { describeTrackerStatus } from "@ringlet/i18n/describeTracker";
 import { useFormatters } from "../../hooks/useFormatters";
 import { ListRow } from "../common/lists/ListRow";
 import { ProgressBar } from "../common/progress/ProgressBar";
-import { getTrackerAppearance } from "./getTrackerAppearance";
+import { getTrackerAppearance } from "../common/trackers/getTrackerAppearance";
 
 export function TrackerRow({ status }: { status: TrackerStatus }) {
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { SECTION_APPEARANCE } from "../../theme/sectionAppearance";
 import { ChoiceChip } from "../common/controls/ChoiceChip";
 import { EmptyState } from "../common/display/EmptyState";
 import { IconTile } from "../common/display/IconTile";
-import { getTrackerAppearance } from "./getTrackerAppearance";
+import { getTrackerAppearance } from "../common/trackers/getTrackerAppearance";
 
 export function TrackersEmptyState() {
   const { t } = useTranslation("trackers");

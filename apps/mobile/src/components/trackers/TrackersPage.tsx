@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../hooks/storeHooks";
 import type { PageProps } from "../../navigation/routes";
 import { Button } from "../common/controls/Button";
+import { CaptionedHeading } from "../common/layout/CaptionedHeading";
 import { Screen } from "../common/layout/Screen";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { StackHeader } from "../common/layout/StackHeader";
 import { GroupedList } from "../common/lists/GroupedList";
-import { CaptionedHeading } from "./CaptionedHeading";
 import { TrackerRow } from "./TrackerRow";
 import { TrackersEmptyState } from "./TrackersEmptyState";
 

@@ -14,9 +14,10 @@ import { useFormatters } from "../../hooks/useFormatters";
 import { ITEM_ICONS } from "../../theme/itemIcons";
 import { MoodFace } from "../common/display/MoodFace";
 import { ListRow } from "../common/lists/ListRow";
+import { getTrackerAppearance } from "../common/trackers/getTrackerAppearance";
 import { CATEGORY_APPEARANCE } from "./categoryAppearance";
 
-/** One thing done on a day. A press opens the screen on which it can be edited. */
+/** A press opens the screen on which the record of `activity` can be edited. */
 export function ActivityRow({ activity }: { activity: Activity }) {
   const { t } = useTranslation(["year", "checkIns"]);
   const formatters = useFormatters();
@@ -59,6 +60,7 @@ export function ActivityRow({ activity }: { activity: Activity }) {
         };
       case "trackers":
         return {
+          ...getTrackerAppearance(record.type),
           title: record.name,
           subtitle: describeDelta(record, activity.delta, formatters),
           onPress: () => navigate("TrackerDetail", { trackerId: record.id }),

@@ -12,13 +12,9 @@ import { CATEGORY_APPEARANCE } from "./categoryAppearance";
 import { EmptyPeriod } from "./EmptyPeriod";
 import { TotalCard } from "./TotalCard";
 
-export function PeriodTotals({
-  cursor,
-  summary,
-}: {
-  cursor: PeriodCursor;
-  summary: PeriodSummary;
-}) {
+type PeriodTotalsProps = { cursor: PeriodCursor; summary: PeriodSummary };
+
+export function PeriodTotals({ cursor, summary }: PeriodTotalsProps) {
   const { t } = useTranslation("year");
   const formatters = useFormatters();
   const fastCount = useAppSelector((state) => selectFastCount(state, cursor.range));

@@ -1,5 +1,5 @@
-import { AppText } from "../common/display/AppText";
-import { SectionHeading } from "../common/layout/SectionHeading";
+import { AppText } from "../display/AppText";
+import { SectionHeading } from "./SectionHeading";
 
 export function CaptionedHeading({ title, caption }: { title: string; caption: string | null }) {
   const captionText = caption !== null && (
