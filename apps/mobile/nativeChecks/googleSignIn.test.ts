@@ -1,20 +1,15 @@
-import { execFileSync } from "node:child_process";
 import { expect, test } from "vitest";
-import { APP_DIRECTORY } from "./directories";
 import { PLATFORMS, readBundle } from "./readBundle";
+import { runAutolinking } from "./runAutolinking";
 
 const PACKAGE_NAME = "@react-native-google-signin/google-signin";
 
 /** Returns the names of the packages whose native code autolinking adds to `platform`. */
 function listLinkedPackages(platform: "ios" | "android"): string[] {
-  function runAutolinking(command: string) {
-    const commandArguments = ["expo-modules-autolinking", command, "--json", "-p", platform];
-    return JSON.parse(execFileSync("npx", commandArguments, { cwd: APP_DIRECTORY }).toString());
-  }
-  const expoModules: { packageName: string }[] = runAutolinking("resolve").modules;
+  const expoModules: { packageName: string }[] = runAutolinking("resolve", platform).modules;
   return [
     ...expoModules.map(({ packageName }) => packageName),
-    ...Object.keys(runAutolinking("react-native-config").dependencies),
+    ...Object.keys(runAutolinking("react-native-config", platform).dependencies),
   ];
 }
 
