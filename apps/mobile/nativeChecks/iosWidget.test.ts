@@ -48,6 +48,6 @@ test("the privacy manifest gives the app group reason for UserDefaults", () => {
 
 test("the app excludes the app group's preferences from device backups at launch", () => {
   expect(readIosFile("Ringlet/AppDelegate.swift")).toMatch(
-    /didFinishLaunchingWithOptions.*"group\.app\.ringlet".*isExcludedFromBackup = true/s,
+    /didFinishLaunchingWithOptions.*"group\.app\.ringlet".*createDirectory.*isExcludedFromBackup = true/s,
   );
 });
