@@ -38,6 +38,7 @@ function DialogPicker({ mode, value, maxValue, onChange, onClose }: DateTimePick
         onClose();
       },
       onDismiss: onClose,
+      onError: onClose,
     }),
   );
 
