@@ -3,6 +3,7 @@ import { createFakeReminders } from "@ringlet/test/createFakeReminders";
 import type { LaunchOptions } from "@ringlet/test/launchOptions";
 import { openTestStore } from "@ringlet/test/openTestStore";
 import { buildReminderSettings, listOccurrences } from "@ringlet/test/reminderBuilders";
+import { buildIncrementAction, TODAY } from "@ringlet/test/widgetBuilders";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { decrementCompletion, incrementCompletion } from "../completions/completionThunks";
 import { pauseSession, startSession } from "../focus/focusThunks";
@@ -12,7 +13,6 @@ import { EMPTY_USER_DATA, userDataReplaced } from "../userData";
 import { RECONCILE_DEBOUNCE_MS } from "./reminderListeners";
 import { selectIsPermissionDenied, selectReminderCount } from "./reminderSelectors";
 
-const TODAY = "2027-10-14";
 const habit = buildHabit({ reminderTime: "18:00" });
 
 const advancePastDebounce = () => vi.advanceTimersByTimeAsync(RECONCILE_DEBOUNCE_MS);
@@ -20,11 +20,11 @@ const flushPromises = () => vi.advanceTimersByTimeAsync(0);
 
 async function openReconciledStore(options: LaunchOptions = { data: { items: [habit] } }) {
   const { store, services } = await openTestStore(options);
-  const { lifecycle, reminders } = services;
+  const { lifecycle, reminders, widgetBridge } = services;
   await advancePastDebounce();
   const listUpcoming = (endDate = "2027-10-15") =>
     listOccurrences(reminders.pendingTriggers.values(), endDate);
-  return { store, lifecycle, reminders, listUpcoming };
+  return { store, lifecycle, reminders, widgetBridge, listUpcoming };
 }
 
 test("a launch schedules the stored reminders", async () => {
@@ -56,6 +56,16 @@ test("a habit that is done today has no reminder today", async () => {
 
   store.dispatch(incrementCompletion(habit.id, TODAY));
   await advancePastDebounce();
+
+  expect(listUpcoming()).toEqual(["2027-10-15 18:00"]);
+});
+
+test("a run in the background includes a widget action that is still queued", async () => {
+  const { lifecycle, widgetBridge, listUpcoming } = await openReconciledStore();
+
+  widgetBridge.enqueueAction(buildIncrementAction());
+  lifecycle.emitChange("background");
+  await flushPromises();
 
   expect(listUpcoming()).toEqual(["2027-10-15 18:00"]);
 });
@@ -179,6 +189,30 @@ describe("permission", () => {
 
     expect(reminders.promptCount).toBe(1);
     expect(selectReminderCount(store.getState())).toBe(0);
+  });
+
+  test("that cannot be queried leaves the reminders on and scheduled", async () => {
+    const reminders = createFakeReminders();
+    vi.spyOn(reminders, "getPermissionStatus").mockRejectedValue(new Error("Query failed"));
+
+    const { listUpcoming } = await openReconciledStore({
+      data: { items: [habit] },
+      services: { reminders },
+    });
+
+    expect(listUpcoming()).toEqual(["2027-10-14 18:00", "2027-10-15 18:00"]);
+  });
+
+  test("whose prompt fails leaves the reminders on", async () => {
+    const reminders = createFakeReminders();
+    vi.spyOn(reminders, "requestPermission").mockRejectedValue(new Error("Prompt failed"));
+
+    const { store } = await openReconciledStore({
+      data: { items: [habit] },
+      services: { reminders },
+    });
+
+    expect(selectReminderCount(store.getState())).toBe(1);
   });
 
   test("that is revoked switches every reminder off", async () => {

@@ -26,7 +26,8 @@ export function addReminderListeners(startListening: StartListening): void {
       if (!isImmediate) await delay(RECONCILE_DEBOUNCE_MS);
 
       await enqueueTask(async () => {
-        if (isInForeground) await dispatch(refreshReminderPermission());
+        // A failed query or prompt is not a refusal: it changes no setting, and the next run retries.
+        if (isInForeground) await dispatch(refreshReminderPermission()).catch(() => {});
         await dispatch(reconcileReminders());
       });
     },

@@ -1,5 +1,9 @@
 import { createMemoryStorage } from "@ringlet/dev/fakes/createMemoryStorage";
+import { createSeededStorage } from "@ringlet/dev/fakes/createSeededStorage";
+import { buildHabit, buildUserData } from "@ringlet/test/builders";
+import { createTestServices } from "@ringlet/test/createTestServices";
 import { DEFAULT_NOW } from "@ringlet/test/launchOptions";
+import { listOccurrences } from "@ringlet/test/reminderBuilders";
 import {
   buildDailyHabits,
   buildIncrementAction,
@@ -60,14 +64,16 @@ async function pressButton(label: string) {
 }
 
 async function publishWidget(snapshot = buildWidgetSnapshot(WIDGET_DATA)) {
-  const storage = createMemoryStorage();
-  const bridge = createAndroidWidgetBridge(storage);
+  const storedData = buildUserData({ items: [buildHabit({ reminderTime: "18:00" })] });
+  const services = { ...createTestServices(), storage: createSeededStorage(storedData) };
+  const bridge = createAndroidWidgetBridge(services);
   await bridge.publishSnapshot(snapshot, []);
-  return { bridge, storage };
+  return { bridge, services };
 }
 
 function createBridgeWithStoredValue(value: string) {
-  return createAndroidWidgetBridge(createMemoryStorage(new Map([[WIDGET_STATE_KEY, value]])));
+  const storage = createMemoryStorage(new Map([[WIDGET_STATE_KEY, value]]));
+  return createAndroidWidgetBridge({ ...createTestServices(), storage });
 }
 
 beforeEach(() => {
@@ -112,12 +118,21 @@ test("the only click of a locked widget opens Today", async () => {
 });
 
 test("a click in a new process finishes the item in place", async () => {
-  const { storage } = await publishWidget();
-  createAndroidWidgetBridge(storage);
+  const { services } = await publishWidget();
+  createAndroidWidgetBridge(services);
 
   await pressButton("Read, not done. Tick off");
 
   expect(listLabels()[1]).toBe("Read, done. Open Ringlet");
+});
+
+test("a click that finishes a habit in the background skips its reminder for today", async () => {
+  const { services } = await publishWidget();
+
+  await pressButton("Read, not done. Tick off");
+
+  const triggers = services.reminders.pendingTriggers.values();
+  expect(listOccurrences(triggers, "2027-10-15")).toEqual(["2027-10-15 18:00"]);
 });
 
 test("a click on a mood selects it", async () => {

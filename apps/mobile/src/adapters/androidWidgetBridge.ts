@@ -1,6 +1,9 @@
 import { toLocalDate } from "@ringlet/domain/dates/localDate";
-import type { KeyValueStorage } from "@ringlet/platform/keyValueStorage";
 import type { WidgetBridge } from "@ringlet/platform/widgetBridge";
+import {
+  type ReconcileServices,
+  reconcileRemindersFromStorage,
+} from "@ringlet/store/reminders/reconcileReminders";
 import { createSerialQueue } from "@ringlet/store/serialQueue";
 import { AppState } from "react-native";
 import {
@@ -18,8 +21,8 @@ import { WIDGET_NAME } from "../widgets/widgetName";
  * Also registers the widget's headless task. Call it while the entry file is evaluated, because
  * Android runs that task without mounting the app.
  */
-export function createAndroidWidgetBridge(storage: KeyValueStorage): WidgetBridge {
-  const widgetStorage = createWidgetStorage(storage);
+export function createAndroidWidgetBridge(services: ReconcileServices): WidgetBridge {
+  const widgetStorage = createWidgetStorage(services.storage);
   const listeners = new Set<() => void>();
   // The headless task and the app share one JavaScript runtime, so this serializes both.
   const enqueueTask = createSerialQueue();
@@ -40,10 +43,20 @@ export function createAndroidWidgetBridge(storage: KeyValueStorage): WidgetBridg
     if (action) {
       const date = toLocalDate(Date.now());
       await widgetStorage.appendAction({ ...action, id: createUuid(), date });
-      // In the background, a new snapshot would reorder the rows between two presses.
-      if (AppState.currentState === "active") for (const listener of listeners) listener();
     }
     await drawWidgets({ [widgetInfo.widgetId]: pageIndex });
+    if (action) await handleQueuedAction();
+  }
+
+  /** In the background the store is not notified, because its snapshot would reorder the rows. */
+  async function handleQueuedAction() {
+    if (AppState.currentState === "active") {
+      for (const listener of listeners) listener();
+    } else {
+      const { queue } = await widgetStorage.readState();
+      // A rejected task runs until its timeout. The next press or launch reconciles again.
+      await reconcileRemindersFromStorage(queue, services).catch(() => {});
+    }
   }
 
   registerWidgetTaskHandler((task) => enqueueTask(() => handleTask(task)));

@@ -20,11 +20,14 @@ import { wakeLock } from "./wakeLock";
 import { createWidgetBridge } from "./widgetBridge";
 
 export function createDeviceServices(): AppServices {
+  const clock = { getTimestamp: () => Date.now() };
+  const reminders = createReminders();
+
   return {
     appShortcuts: createAppShortcuts(),
     ...createDriveServices(),
     appSwitcherCover,
-    clock: { getTimestamp: () => Date.now() },
+    clock,
     createId: () => createUuid(),
     cryptoProvider,
     DateTimePicker,
@@ -35,11 +38,11 @@ export function createDeviceServices(): AppServices {
     haptics,
     incomingLinks,
     lifecycle: appLifecycle,
-    reminders: createReminders(),
+    reminders,
     secretStorage,
     shareSheet,
     storage: AsyncStorage,
     wakeLock,
-    widgetBridge: createWidgetBridge(),
+    widgetBridge: createWidgetBridge({ clock, reminders, storage: AsyncStorage }),
   };
 }
