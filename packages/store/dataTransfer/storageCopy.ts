@@ -8,7 +8,7 @@ import { KEY_PREFIX } from "../persistence/storageLayout";
 import { joinRows } from "../persistence/userDataRows";
 import { encodeUtf8 } from "./byteEncoding";
 import { encryptFile } from "./encryptedFile";
-import { loadExportKey } from "./exportKey";
+import { loadExportKey, UnreadableKeyError } from "./exportKey";
 import { STORAGE_COPY_FORMAT } from "./fileFormat";
 import { InvalidFileError } from "./importError";
 import type { FileDocument } from "./parseDocument";
@@ -29,6 +29,7 @@ export async function shareStorageCopy(services: Services): Promise<void> {
   const exportKey = await loadExportKey(secretStorage);
   const savedAt = toDateTime(clock.getTimestamp());
   const entries = await readEntries(storage);
+  if (!exportKey && hasPassphraseFlag(entries)) throw new UnreadableKeyError();
   const storageCopy: StorageCopy = { format: STORAGE_COPY_FORMAT, savedAt, entries };
 
   const plaintext = encodeUtf8(JSON.stringify(storageCopy));
@@ -36,6 +37,11 @@ export async function shareStorageCopy(services: Services): Promise<void> {
     ? await encryptFile(cryptoProvider, plaintext, exportKey, createProgressReporter())
     : plaintext;
   await fileTransfer.shareFile(`ringlet-recovery-${toLocalDate(savedAt)}.json`, bytes);
+}
+
+/** Finds `deviceState.hasPassphrase` in the raw JSON, which may be too damaged to parse. */
+function hasPassphraseFlag(entries: StorageCopy["entries"]): boolean {
+  return Object.values(entries).some((value) => value?.includes('"hasPassphrase":true'));
 }
 
 /** Loads a storage copy as a launch would, and returns the equivalent plain export file. */

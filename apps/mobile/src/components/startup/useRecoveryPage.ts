@@ -1,16 +1,20 @@
+import { guardFileSharing } from "@ringlet/store/appLock/guardFileSharing";
 import { UnreadableKeyError } from "@ringlet/store/dataTransfer/exportKey";
 import type { ImportFile } from "@ringlet/store/dataTransfer/openImportFile";
 import { restoreStorage } from "@ringlet/store/dataTransfer/restoreStorage";
 import { shareStorageCopy } from "@ringlet/store/dataTransfer/storageCopy";
+import { deleteAllDataWithoutStore } from "@ringlet/store/reset/deleteAllData";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../hooks/useServices";
+import { useAppLock } from "../common/appLock/useAppLock";
 import { useImportSource } from "../common/dataTransfer/useImportSource";
 import { useConfirm } from "../common/overlays/ConfirmProvider";
 
 export function useRecoveryPage(reload: () => Promise<boolean>) {
   const { t } = useTranslation("startup");
   const services = useServices();
+  const appLock = useAppLock();
   const confirm = useConfirm();
   const { importSource, setImportSource, handlePickFile } = useImportSource();
   const [isPickingBackup, setIsPickingBackup] = useState(false);
@@ -26,12 +30,8 @@ export function useRecoveryPage(reload: () => Promise<boolean>) {
   }
 
   async function resetAndReload() {
-    try {
-      await services.storage.clear();
-    } catch {
-      return false;
-    }
-    return reload();
+    const result = await deleteAllDataWithoutStore(services);
+    return result === "deleted" && reload();
   }
 
   async function handleRetry() {
@@ -51,7 +51,7 @@ export function useRecoveryPage(reload: () => Promise<boolean>) {
     setIsBusy(true);
     setErrorMessage(null);
     try {
-      await shareStorageCopy(services);
+      await shareStorageCopy(guardFileSharing(services, appLock));
     } catch (error) {
       const issue = error instanceof UnreadableKeyError ? "unreadableKey" : "failed";
       setErrorMessage(t(`recovery.saveCopy.${issue}`));

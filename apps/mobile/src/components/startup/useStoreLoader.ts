@@ -1,5 +1,6 @@
 import type { Services } from "@ringlet/platform/services";
 import { createAppLock } from "@ringlet/store/appLock/createAppLock";
+import { guardFileSharing } from "@ringlet/store/appLock/guardFileSharing";
 import { syncLockSetting } from "@ringlet/store/appLock/syncLockSetting";
 import { type AppStore, openStore } from "@ringlet/store/openStore";
 import { deleteAllData, deleteAllDataWithoutStore } from "@ringlet/store/reset/deleteAllData";
@@ -16,7 +17,7 @@ export function useStoreLoader(services: Services) {
   const reload = useCallback(async () => {
     try {
       await deleteSecretsOnFirstLaunch(services).finally(appLock.loadConfig);
-      setStore(await openStore(services));
+      setStore(await openStore(guardFileSharing(services, appLock)));
       return true;
     } catch (error) {
       setLoadError(error);
