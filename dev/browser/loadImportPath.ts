@@ -16,15 +16,16 @@ export async function loadImportPath(importPath: string): Promise<UserData> {
     }
     return mergeImportedData(file, EMPTY_USER_DATA);
   } catch (error) {
-    showErrorDialog(`Cannot open file ${importPath}. ${describeImportError(error, String)}`);
+    showErrorDialog(`Cannot open file ${importPath}. ${describeImportError(error) ?? error}`);
     throw error;
   }
 }
 
 async function fetchFromOwnOrigin(importPath: string): Promise<Uint8Array> {
   const response = await fetch(importPath, { mode: "same-origin" });
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`The request for importPath returned status ${response.status}`);
+  }
   return new Uint8Array(await response.arrayBuffer());
 }
 

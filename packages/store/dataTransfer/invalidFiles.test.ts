@@ -1,3 +1,4 @@
+import { MAX_AMOUNT } from "@ringlet/domain/trackers/trackerSchema";
 import {
   buildExportBytes,
   decodeJson,
@@ -80,6 +81,14 @@ test.each([
     "trackers[0]",
     "negativeTotal",
     { trackers: [{ ...tracker, current: undefined }], trackerSteps: [{ ...step, delta: -1 }] },
+  ],
+  [
+    "trackers[0]",
+    "totalTooLarge",
+    {
+      trackers: [{ ...tracker, current: undefined }],
+      trackerSteps: [step, { ...step, id: "other", delta: MAX_AMOUNT }],
+    },
   ],
   ["fasts[0].endAt", "endNotAfterStart", { fasts: [{ ...fast, endAt: "2027-10-03T09:00:00Z" }] }],
   ["fasts[0].endAt", "tooLong", { fasts: [{ ...fast, endAt: "2027-10-11T10:00:00Z" }] }],

@@ -29,8 +29,9 @@ export async function parseFileRecords(
       for (let index = start; index < end; index++) {
         const record = parseField(schema, inputs[index], ["data", name, index]);
         records[name].push(record);
-        for (const path of listOmittedPaths(`${name}.`, inputs[index], record))
+        for (const path of listOmittedPaths(`${name}.`, inputs[index], record)) {
           omittedPaths.add(path);
+        }
       }
       parsedCount += end - start;
       await reportProgress(parsedCount / totalCount);

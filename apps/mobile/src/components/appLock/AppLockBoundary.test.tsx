@@ -7,6 +7,7 @@ import {
 } from "@ringlet/test/appLockInteractions";
 import { buildHabit } from "@ringlet/test/builders";
 import { createFaultyStorage } from "@ringlet/test/createFaultyStorage";
+import { openDataTransfer } from "@ringlet/test/importInteractions";
 import {
   enterText,
   flushPendingWork,
@@ -16,15 +17,9 @@ import {
   pressControl,
 } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
-import { act, screen, within } from "@testing-library/react-native";
-import {
-  AccessibilityInfo,
-  BackHandler,
-  DeviceEventEmitter,
-  Keyboard,
-  Modal,
-  Platform,
-} from "react-native";
+import { pressHardwareBack, recordAnnouncements } from "@ringlet/test/systemInteractions";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { BackHandler, Keyboard, Modal, Platform } from "react-native";
 
 const LOCKED_TITLE = "Ringlet is locked";
 const LOCK_SCREEN_TEXTS = [
@@ -179,13 +174,24 @@ test("an error behind the lock screen is announced only after the unlock", async
     .mockReturnValueOnce(new Promise((_resolve, reject) => pendingWrites.push({ reject })));
   await pressControl("checkbox", "Read");
   await app.suspendApp(61_000);
-  const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  const listAnnouncements = recordAnnouncements();
 
   await act(async () => pendingWrites[0].reject(new Error("multiSet failed")));
-  expect(announceMessage).not.toHaveBeenCalled();
+  expect(listAnnouncements()).toEqual([]);
 
   await enterPin(TEST_PIN);
-  expect(announceMessage).toHaveBeenCalledWith(expect.stringMatching(/not saved/));
+  expect(listAnnouncements()).toContainEqual(expect.stringMatching(/not saved/));
+});
+
+test("an export that is ready after the app was left opens no share sheet", async () => {
+  const { services } = await renderUnlockedApp();
+  await openDataTransfer();
+
+  fireEvent.press(screen.getByRole("button", { name: "Export to a file" }));
+  await act(async () => services.lifecycle.emitChange("background"));
+  await flushPendingWork();
+
+  expect(services.fileTransfer.sharedFiles).toEqual([]);
 });
 
 if (Platform.OS === "android") {
@@ -195,7 +201,7 @@ if (Platform.OS === "android") {
     await app.suspendApp(61_000);
     const exitApp = jest.spyOn(BackHandler, "exitApp").mockImplementation(() => {});
 
-    await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+    await pressHardwareBack();
     await enterPin(TEST_PIN);
 
     expect(exitApp).toHaveBeenCalledTimes(1);

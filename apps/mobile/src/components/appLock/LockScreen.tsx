@@ -1,8 +1,9 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, Platform } from "react-native";
+import { BackHandler, Keyboard } from "react-native";
 import { useLockState } from "../common/appLock/useAppLock";
 import { SafeAreaFrame } from "../common/layout/SafeAreaFrame";
+import { useHardwareBack } from "../common/overlays/useHardwareBack";
 import { DeviceUnlockScreen } from "./DeviceUnlockScreen";
 import { ForgotPinScreen } from "./ForgotPinScreen";
 import { PinUnlock } from "./PinUnlock";
@@ -19,16 +20,7 @@ export function LockScreen({ deletion }: { deletion: DataDeletion }) {
     Keyboard.dismiss();
   }, []);
 
-  // The newest listener runs first, so the hidden navigator never receives the event.
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      if (isPinForgotten) setIsPinForgotten(false);
-      else BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isPinForgotten]);
+  useHardwareBack(() => (isPinForgotten ? setIsPinForgotten(false) : BackHandler.exitApp()));
 
   if (!config) return <UnreadableLockScreen deletion={deletion} />;
   if (config.method === "device") return <DeviceUnlockScreen />;

@@ -45,6 +45,18 @@ describe("export", () => {
     expect(screen.getByText("No export yet")).toBeOnTheScreen();
   });
 
+  test("a file over the import limit is shared with a warning", async () => {
+    const { services } = await renderPage();
+    // The file's first chunk alone reaches the limit.
+    const chunk = new Uint8Array(MAX_FILE_SIZE_BYTES);
+    jest.spyOn(TextEncoder.prototype, "encode").mockReturnValueOnce(chunk);
+
+    await pressButton("Export to a file");
+
+    expect(services.fileTransfer.sharedFiles.length).toBe(1);
+    expect(screen.getByRole("alert")).toHaveTextContent(/holds everything, but it is over 64 MB/);
+  });
+
   test("the temporary copy is deleted at the next launch", async () => {
     const { services, restartApp } = await renderPage();
     await pressButton("Export to a file");

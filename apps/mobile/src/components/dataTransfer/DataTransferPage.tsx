@@ -14,8 +14,9 @@ export function DataTransferPage() {
   const { t } = useTranslation("dataTransfer");
   const { importSource, setImportSource, handlePickFile } = useImportSource();
 
-  if (importSource)
+  if (importSource) {
     return <RouteImportFlow {...importSource} onClose={() => setImportSource(null)} />;
+  }
   return (
     <Screen header={<StackHeader title={t("title")} />}>
       <ScrollContent>

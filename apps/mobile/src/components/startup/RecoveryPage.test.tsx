@@ -16,7 +16,9 @@ import {
 import { confirmImport, pickImportFile, submitPassphrase } from "@ringlet/test/importInteractions";
 import { flushPendingWork, pressButton } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
+import { pressHardwareBack } from "@ringlet/test/systemInteractions";
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 const ITEMS_KEY = getPartKey("items", 1, 0);
 
@@ -116,3 +118,46 @@ test("a cancelled restore returns to the recovery screen without a write", async
   expect(screen.getByRole("button", { name: "Save a copy" })).toBeOnTheScreen();
   expect(storage.mutatedKeys).toEqual([]);
 });
+
+test("starting over signs out of the backup account, because it also removes the lock", async () => {
+  const { services } = await renderRecoveryPage();
+  await services.backupAuthorization.signIn();
+
+  await pressButton("Start over");
+  await pressButton("Erase and start over");
+
+  expect(await services.backupAuthorization.getStatus()).toBe("signedOut");
+});
+
+if (Platform.OS === "android") {
+  describe("the hardware back button", () => {
+    test("closes the backup picker", async () => {
+      await renderRecoveryPage();
+      await pressButton("Restore from a backup");
+
+      await pressHardwareBack();
+
+      expect(screen.getByRole("button", { name: "Save a copy" })).toBeOnTheScreen();
+    });
+
+    test("cancels an import", async () => {
+      const { services } = await renderRecoveryPage();
+      await pickImportFile(services, buildExportBytes());
+
+      await pressHardwareBack();
+
+      expect(screen.getByRole("button", { name: "Save a copy" })).toBeOnTheScreen();
+    });
+
+    test("opens the app after a finished import", async () => {
+      const { services } = await renderRecoveryPage();
+      await pickImportFile(services, buildExportBytes());
+      await confirmImport();
+
+      await pressHardwareBack();
+      await flushPendingWork();
+
+      expect(screen.getByRole("checkbox", { name: /^Drink water/ })).toBeOnTheScreen();
+    });
+  });
+}

@@ -5,6 +5,7 @@ import { IconButton } from "../controls/IconButton";
 import { AppText } from "../display/AppText";
 import { SafeAreaFrame } from "../layout/SafeAreaFrame";
 import { ScreenFooter } from "../layout/ScreenFooter";
+import { useHardwareBack } from "../overlays/useHardwareBack";
 import { BackupBrowser } from "./BackupBrowser";
 import { BackupProgress } from "./BackupProgress";
 import { useBackupBrowser } from "./useBackupBrowser";
@@ -19,6 +20,7 @@ type BackupPickerProps = {
 export function BackupPicker({ onSelect, onCancel }: BackupPickerProps) {
   const { t } = useTranslation("backup");
   const browser = useBackupBrowser(onSelect);
+  useHardwareBack(onCancel);
 
   return (
     <SafeAreaFrame>

@@ -1,5 +1,6 @@
 import type { UserData } from "@ringlet/store/userData";
 import { useTranslation } from "react-i18next";
+import { useHardwareBack } from "../overlays/useHardwareBack";
 import { describeImportError } from "./describeImportError";
 import { ImportDoneStep } from "./ImportDoneStep";
 import { ImportFailedStep } from "./ImportFailedStep";
@@ -8,11 +9,9 @@ import { ImportPreviewStep } from "./ImportPreviewStep";
 import { ImportProgressStep } from "./ImportProgressStep";
 import { type ImportFlowOptions, useImportFlow } from "./useImportFlow";
 
-export type ImportFlowProps = ImportFlowOptions & {
+type ImportFlowProps = ImportFlowOptions & {
   /** The data that the file would replace. Omit it when that data cannot be loaded. */
   currentData?: UserData;
-  /** Returns the message for a rejection of `readBytes`. */
-  describeReadError?(error: unknown): string;
   onClose(wasImported: boolean): void;
 };
 
@@ -20,15 +19,14 @@ export type ImportFlowProps = ImportFlowOptions & {
  * Opens, previews and imports one file. It fills the screen, and needs neither the store nor the
  * navigator. A route renders `RouteImportFlow` instead.
  */
-export function ImportFlow({
-  currentData,
-  describeReadError,
-  onClose,
-  ...options
-}: ImportFlowProps) {
+export function ImportFlow({ currentData, onClose, ...options }: ImportFlowProps) {
   const { t } = useTranslation("dataTransfer");
   const { step, progress, submitPassphrase, confirmReplacement } = useImportFlow(options);
   const handleCancel = () => onClose(false);
+
+  useHardwareBack(() => {
+    if (step.name !== "saving") onClose(step.name === "done");
+  });
 
   switch (step.name) {
     case "opening":
@@ -42,7 +40,7 @@ export function ImportFlow({
     case "failed":
       return (
         <ImportFailedStep
-          message={describeImportError(step.error, describeReadError)}
+          message={describeImportError(step.error) ?? t("import.readFailed")}
           onClose={handleCancel}
         />
       );

@@ -4,11 +4,10 @@ import type { ImportFile } from "@ringlet/store/dataTransfer/openImportFile";
 import { useRef } from "react";
 import { useAppDispatch, useAppSelector } from "../../../hooks/storeHooks";
 import { useShowSnackbar } from "../overlays/SnackbarProvider";
-import { ImportFlow, type ImportFlowProps } from "./ImportFlow";
+import { ImportFlow } from "./ImportFlow";
+import type { ImportSource } from "./useImportSource";
 
-type RouteImportFlowProps = Pick<ImportFlowProps, "readBytes" | "describeReadError"> & {
-  onClose(): void;
-};
+type RouteImportFlowProps = ImportSource & { onClose(): void };
 
 /** An `ImportFlow` into the store. A route renders it instead of its `Screen` until `onClose`. */
 export function RouteImportFlow(props: RouteImportFlowProps) {
@@ -17,7 +16,7 @@ export function RouteImportFlow(props: RouteImportFlowProps) {
   const currentData = useAppSelector((state) => state.data);
   const isSaving = useRef(false);
 
-  // The system's back action closes the flow and keeps the route.
+  // The back gesture on iOS closes the flow and keeps the route.
   usePreventRemove(true, () => {
     if (!isSaving.current) props.onClose();
   });

@@ -5,18 +5,15 @@ import { InvalidFieldError, InvalidFileError } from "@ringlet/store/dataTransfer
 
 const t = i18n.getFixedT(null, "dataTransfer");
 
-/** `describeReadError` describes an `error` that is not caused by the file's content. */
-export function describeImportError(
-  error: unknown,
-  describeReadError: (error: unknown) => string = () => t("import.readFailed"),
-): string {
+/** Returns null when `error` is not caused by the file's content. */
+export function describeImportError(error: unknown): string | null {
   if (error instanceof InvalidFileError) {
     return t(`fileIssues.${error.issue}`, { limit: MAX_FILE_SIZE_MB });
   }
   if (error instanceof InvalidFieldError) {
     return t("import.invalidField", { detail: describeInvalidField(error) });
   }
-  return describeReadError(error);
+  return null;
 }
 
 function describeInvalidField({ fieldPath, issue, schemaIssue }: InvalidFieldError): string {

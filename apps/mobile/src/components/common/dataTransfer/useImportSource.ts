@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 import { useServices } from "../../../hooks/useServices";
 import type { ImportFlowOptions } from "./useImportFlow";
 
-type ImportSource = Pick<ImportFlowOptions, "readBytes">;
+export type ImportSource = Pick<ImportFlowOptions, "readBytes">;
 
 /** Holds the file that an import flow is open for. `importSource` is null while none is open. */
 export function useImportSource() {

@@ -18,6 +18,8 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
 
   // A native modal would stay above a screen that a link, shortcut or reminder opens.
   useEffect(() => navigation?.addListener("blur", onClose), [navigation, onClose]);
+  // An editor with unsaved changes stays focused, and shows a dialog that the sheet would cover.
+  useEffect(() => navigation?.addListener("beforeRemove", onClose), [navigation, onClose]);
 
   return (
     <ModalLayer label={title} position="bottom" onClose={onClose}>

@@ -5,7 +5,7 @@ import { useRequiredContext } from "../../../hooks/useRequiredContext";
 import { Button } from "../controls/Button";
 import { AppText } from "../display/AppText";
 import { Card } from "../layout/Card";
-import { ModalLayer } from "./ModalLayer";
+import { DialogLayer } from "./DialogLayer";
 
 type ConfirmOptions = {
   title: string;
@@ -41,7 +41,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     <ConfirmContext value={confirm}>
       {children}
       {request && (
-        <ModalLayer label={request.title} position="center" onClose={() => resolveRequest(false)}>
+        <DialogLayer label={request.title} position="center" onClose={() => resolveRequest(false)}>
           <Card className="w-full max-w-96 shrink">
             <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-5">
               <AppText role="heading" variant="heading">
@@ -62,7 +62,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
               />
             </ScrollView>
           </Card>
-        </ModalLayer>
+        </DialogLayer>
       )}
     </ConfirmContext>
   );

@@ -1,9 +1,10 @@
 import { createContext, type ReactNode, useEffect, useMemo, useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { Keyboard } from "react-native";
 import { useRequiredContext } from "../../../hooks/useRequiredContext";
 import { useServices } from "../../../hooks/useServices";
 import { useIsContentLocked } from "../appLock/useIsContentLocked";
 import type { Action } from "../controls/Button";
+import { announceMessage } from "../display/useAnnouncement";
 
 const SNACKBAR_DURATION_MS = 5000;
 
@@ -32,9 +33,14 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!content || isLocked) return;
-    AccessibilityInfo.announceForAccessibility(content.message);
+    announceMessage(content.message);
     deviceSettings.isScreenReaderEnabled().then(setIsPersistent);
   }, [content, deviceSettings, isLocked]);
+
+  // The keyboard would cover the snackbar, and an action such as Undo would expire unseen.
+  useEffect(() => {
+    if (content?.actions?.length) Keyboard.dismiss();
+  }, [content]);
 
   useEffect(() => {
     if (!content || isPersistent) return;
