@@ -1,7 +1,8 @@
 import { buildCompletions, buildHabit } from "@ringlet/test/builders";
+import { buildFinishedSession } from "@ringlet/test/focusBuilders";
 import { describe, expect, test } from "vitest";
 import { MINUTE_MS } from "../dates/localDate";
-import { type FocusSession, focusSessionSchema } from "../focus/focusSessionSchema";
+import type { FocusSession } from "../focus/focusSessionSchema";
 import { createRecordMap } from "../records/recordMap";
 import { trackerSchema } from "../trackers/trackerSchema";
 import {
@@ -32,16 +33,7 @@ describe("listCompletionActivities", () => {
 });
 
 describe("listFocusActivities", () => {
-  const session = focusSessionSchema.parse({
-    id: "session-1",
-    date,
-    kind: "focus",
-    state: "done",
-    startAt: `${date}T10:00:00.000Z`,
-    endAt: `${date}T10:20:00.000Z`,
-    pausedMs: 5 * MINUTE_MS,
-    plannedDurationMs: 25 * MINUTE_MS,
-  });
+  const session = buildFinishedSession(`${date}T10:00`, 20, { pausedMs: 5 * MINUTE_MS });
 
   test("excludes paused time", () => {
     expect(listFocusActivities(createRecordMap([session]))).toMatchObject([

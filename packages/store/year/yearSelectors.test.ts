@@ -13,14 +13,14 @@ const date = "2027-10-05";
 const range = { startDate: "2027-10-01", endDate: "2027-10-31" };
 const data = buildActivityData([{ date, text: "Text" }]);
 
-test("the count that shades a day is the length of its list", async () => {
+test("the activity count of a day is the length of its list", async () => {
   const { store } = await openTestStore({ data });
 
   expect(selectDayActivities(store.getState(), date)).toHaveLength(10);
   expect(selectMonthSummary(store.getState(), "2027-10").countsByDate).toEqual({ [date]: 10 });
 });
 
-test("a fast never shades a day", async () => {
+test("a fast is not counted as an activity", async () => {
   const { store } = await openTestStore({
     data: { fasts: data.fasts, settings: { ageConfirmed18: true } },
   });

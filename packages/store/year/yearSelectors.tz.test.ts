@@ -21,13 +21,13 @@ test("the 2027 heat-map has 365 distinct days, 31 December included", async () =
 
   const summaries = selectYearMonthSummaries(store.getState(), "2027-06-01");
 
-  const shadedCellKeys = summaries.flatMap((summary) =>
+  const activeCellKeys = summaries.flatMap((summary) =>
     listHeatMapCells(summary)
       .filter(({ level }) => level === 1)
       .map(({ weekIndex, weekdayIndex }) => `${summary.month}/${weekIndex}/${weekdayIndex}`),
   );
   expect(summaries.flatMap(listHeatMapCells)).toHaveLength(365);
-  expect(new Set(shadedCellKeys).size).toBe(365);
+  expect(new Set(activeCellKeys).size).toBe(365);
   expect(summaries[11]?.countsByDate["2027-12-31"]).toBe(1);
 });
 
