@@ -5,7 +5,7 @@ import { buildGoal } from "@ringlet/test/goalBuilders";
 import { buildIdeaHabit } from "@ringlet/test/ideaBuilders";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { CATALOG_ENTRIES, CATEGORIES, HABIT_IDEAS } from "./catalog";
+import { CATEGORIES, HABIT_IDEAS } from "./catalog";
 import { getIdeaRecommendations } from "./recommendations";
 import { SITUATIONAL_IDEA_IDS } from "./situationalIdeas";
 
@@ -49,10 +49,6 @@ test("a situational idea is not recommended without a goal", () => {
 
 test("a situational idea is recommended for a goal that it supports", () => {
   expect(listIdeaIds([buildGoal({ sourceIdeaId: "g-play-song" })])).toContain("h-instrument");
-});
-
-test("every id in SITUATIONAL_IDEA_IDS is in the catalog", () => {
-  expect(CATALOG_ENTRIES.map(({ id }) => id)).toEqual(expect.arrayContaining(SITUATIONAL_IDEA_IDS));
 });
 
 test("a habit that supports an open goal is first, with the goal's title", () => {

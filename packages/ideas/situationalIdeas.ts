@@ -1,28 +1,42 @@
 /**
- * Ideas that presume a circumstance, such as exams, a debt or a child. Search and browsing list
- * them, but they are recommended only in support of one of the user's goals.
+ * Ideas that presume a circumstance, such as exams, a job, bills, a debt, a pet, a faith or a child.
+ * Search and browsing list them, but they are recommended only in support of a user's goal.
  */
 export const SITUATIONAL_IDEA_IDS = [
+  "h-check-bills",
+  "h-close-workday",
+  "h-course-lesson",
   "h-driving-theory",
+  "h-email-slot",
+  "h-file-money-papers",
   "h-homework",
+  "h-houseplants",
   "h-instrument",
   "h-job-search",
   "h-past-paper",
   "h-pet-care",
   "h-play-with-child",
   "h-pray",
+  "h-review-subscriptions",
   "h-self-test",
+  "h-tend-plants",
+  "h-time-together",
   "h-track-money-owed",
+  "h-work-record",
   "g-apply-to-study",
   "g-big-assignment",
   "g-catch-up-subject",
   "g-driving-theory",
   "g-exams",
   "g-find-job",
+  "g-first-10k",
+  "g-give-talk",
   "g-home-working",
   "g-new-friend",
   "g-new-parent-rest",
+  "g-organise-bills",
   "g-pay-back-debt",
   "g-settle-into-home",
+  "g-share-chores",
   "g-shift-sleep",
 ];
