@@ -2,7 +2,7 @@ import { EVERY_DAY_MASK } from "@ringlet/domain/dates/weekdays";
 import { goalDraftSchema } from "@ringlet/domain/goals/goalDraft";
 import { findTargetIssue } from "@ringlet/domain/habits/habitSchedule";
 import { ideaLevelSchema } from "@ringlet/domain/habits/habitSchema";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import {
   CATALOG_ENTRIES,
   CATEGORIES,
@@ -19,7 +19,7 @@ import { WIN_PROMPTS } from "./winPrompts";
 const LEVELS = ideaLevelSchema.options;
 
 describe("files", () => {
-  it.each([
+  test.each([
     ["categories", categorySchema, CATEGORIES],
     ["collections", collectionSchema, COLLECTIONS],
     ["win prompts", winPromptSchema, WIN_PROMPTS],
@@ -27,7 +27,7 @@ describe("files", () => {
     expect(schema.array().safeParse(records).error?.issues).toBeUndefined();
   });
 
-  it.each([
+  test.each([
     [120, "habit ideas", HABIT_IDEAS],
     [60, "goal ideas", GOAL_IDEAS],
     [12, "categories", CATEGORIES],
@@ -41,31 +41,31 @@ describe("files", () => {
 });
 
 describe("references", () => {
-  it("ids are unique", () => {
+  test("ids are unique", () => {
     const ids = [...CATEGORIES, ...CATALOG_ENTRIES, ...WIN_PROMPTS].map(({ id }) => id);
     expect(ids).toEqual([...new Set(ids)]);
   });
 
-  it("every idea names the category that contains it", () => {
+  test("every idea names the category that contains it", () => {
     const misplacedIdeas = CATEGORIES.flatMap(({ id, habits, goals }) =>
       [...habits, ...goals].filter(({ category }) => category !== id),
     );
     expect(misplacedIdeas).toEqual([]);
   });
 
-  it("every supporting habit id resolves", () => {
+  test("every supporting habit id resolves", () => {
     const ids = GOAL_IDEAS.flatMap(({ habitIds }) => habitIds);
     expect(ids.filter((id) => !findHabitIdea(id))).toEqual([]);
   });
 
-  it("every idea id in a collection resolves", () => {
+  test("every idea id in a collection resolves", () => {
     const ids = COLLECTIONS.flatMap(({ ideaIds }) => ideaIds);
     expect(ids.filter((id) => !findHabitIdea(id) && !findGoalIdea(id))).toEqual([]);
   });
 });
 
 describe("habit ideas", () => {
-  it("every level passes the habit editor's schema with every cue", () => {
+  test("every level passes the habit editor's schema with every cue", () => {
     for (const idea of HABIT_IDEAS) {
       for (const level of LEVELS) {
         const createDrafts = () => idea.cues.map((cue) => createHabitDraft(idea, level, cue));
@@ -74,29 +74,29 @@ describe("habit ideas", () => {
     }
   });
 
-  it("every target is reachable on its weekdays", () => {
+  test("every target is reachable on its weekdays", () => {
     const levels = HABIT_IDEAS.flatMap((idea) => LEVELS.map((level) => getHabitLevel(idea, level)));
     expect(levels.filter(findTargetIssue)).toEqual([]);
   });
 
-  it("weekly time does not fall from Easy to Stretch", () => {
+  test("weekly time does not fall from Easy to Stretch", () => {
     for (const idea of HABIT_IDEAS) {
       const minutes = LEVELS.map((level) => getWeeklyMinutes(getHabitLevel(idea, level)));
       expect(minutes, idea.id).toEqual([...minutes].sort((left, right) => left - right));
     }
   });
 
-  it("every Easy level can be completed on the day it is added", () => {
+  test("every Easy level can be completed on the day it is added", () => {
     expect(HABIT_IDEAS.filter(({ easy }) => easy.weekdays !== EVERY_DAY_MASK)).toEqual([]);
   });
 
-  it("h-water is eight a day at the Regular level", () => {
+  test("h-water is eight a day at the Regular level", () => {
     expect(findHabitIdea("h-water")).toMatchObject({ name: "Drink water", perDay: 8, target: 56 });
   });
 });
 
 describe("goal ideas", () => {
-  it("every idea passes the goal editor's schema", () => {
+  test("every idea passes the goal editor's schema", () => {
     for (const idea of GOAL_IDEAS) {
       const draft = {
         title: idea.name,

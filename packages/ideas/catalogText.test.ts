@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, test } from "vitest";
 import { CATALOG_ENTRIES, GOAL_IDEAS, HABIT_IDEAS } from "./catalog";
 import type { CatalogEntry } from "./ideaSchema";
 import { hasExcludedTopic } from "./search/hasExcludedTopic";
@@ -25,31 +25,31 @@ function listSentences(entry: CatalogEntry): string[] {
 }
 
 function findDuplicates(texts: string[]): string[] {
-  const normalisedTexts = texts.map((text) => splitWords(text).join(" "));
-  return normalisedTexts.filter((text, index) => normalisedTexts.indexOf(text) !== index);
+  const normalizedTexts = texts.map((text) => splitWords(text).join(" "));
+  return normalizedTexts.filter((text, index) => normalizedTexts.indexOf(text) !== index);
 }
 
-it("no sentence repeats", () => {
+test("no sentence repeats", () => {
   expect(findDuplicates(sentences)).toEqual([]);
 });
 
-it("no entry repeats a keyword", () => {
+test("no entry repeats a keyword", () => {
   expect(CATALOG_ENTRIES.flatMap(({ keywords }) => findDuplicates(keywords))).toEqual([]);
 });
 
-it("no text names an excluded topic", () => {
+test("no text names an excluded topic", () => {
   expect(allTexts.filter(hasExcludedTopic)).toEqual([]);
 });
 
-it("no text names a condition or makes a health claim", () => {
+test("no text names a condition or makes a health claim", () => {
   expect(allTexts.filter((text) => HEALTH_CLAIM.test(text))).toEqual([]);
 });
 
-it("no milestone is a stock phrase", () => {
+test("no milestone is a stock phrase", () => {
   const milestones = GOAL_IDEAS.flatMap((idea) => idea.milestones);
   expect(milestones.filter((milestone) => VAGUE_MILESTONE.test(milestone))).toEqual([]);
 });
 
-it("no visible text has an exclamation mark, an em dash or a straight quote", () => {
+test("no visible text has an exclamation mark, an em dash or a straight quote", () => {
   expect(visibleTexts.filter((text) => /[!—'"]/.test(text))).toEqual([]);
 });

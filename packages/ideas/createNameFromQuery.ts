@@ -1,13 +1,13 @@
-/** The limit of a habit's name, which is lower than that of a goal's title. */
-const MAX_NAME_LENGTH = 60;
+import { MAX_HABIT_NAME_LENGTH } from "@ringlet/domain/habits/habitSchema";
+
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
-/** Returns `query` on one line, truncated to a length that both editors accept. */
+/** Returns `query` on one line, truncated to a length that the habit and goal editors accept. */
 export function createNameFromQuery(query: string): string {
   return query
     .trim()
     .replace(/\s+/g, " ")
-    .slice(0, MAX_NAME_LENGTH)
+    .slice(0, MAX_HABIT_NAME_LENGTH)
     .replace(TRAILING_HIGH_SURROGATE, "")
     .trimEnd();
 }

@@ -10,6 +10,7 @@ import {
   localTimeSchema,
 } from "../records/fieldSchemas";
 
+export const MAX_HABIT_NAME_LENGTH = 60;
 export const MAX_HABIT_TARGET = 200;
 export const MAX_PER_DAY = 20;
 
@@ -27,7 +28,7 @@ export type IdeaLevel = z.infer<typeof ideaLevelSchema>;
 
 /** The fields that the habit editor saves. */
 export const habitDraftSchema = habitScheduleSchema.extend({
-  name: createRequiredTextSchema(60),
+  name: createRequiredTextSchema(MAX_HABIT_NAME_LENGTH),
   icon: iconNameSchema.default("circle-check"),
   hue: hueSchema.default("blue"),
   cue: createOptionalTextSchema(40).default(null),

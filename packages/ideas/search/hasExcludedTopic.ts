@@ -25,6 +25,6 @@ const ALLOWED_PHRASE_PATTERN = new RegExp(`\\b(${ALLOWED_PHRASE_PATTERNS.join("|
  * for such a query would mislead: meditation for "medication", or smoke alarms for "smoking".
  */
 export function hasExcludedTopic(text: string): boolean {
-  const normalisedText = splitWords(text).join(" ");
-  return EXCLUDED_TOPIC_PATTERN.test(normalisedText.replace(ALLOWED_PHRASE_PATTERN, ""));
+  const normalizedText = splitWords(text).join(" ");
+  return EXCLUDED_TOPIC_PATTERN.test(normalizedText.replace(ALLOWED_PHRASE_PATTERN, ""));
 }

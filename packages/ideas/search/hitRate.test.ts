@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { CATALOG_ENTRIES } from "../catalog";
 import { isCrisisQuery } from "./isCrisisQuery";
 import batch1 from "./labelledQueries/batch1.json";
@@ -11,7 +11,7 @@ import { searchIdeas } from "./searchIdeas";
 describe.each(Object.entries({ batch1, batch2, batch3, heldOut }))("%s", (_, batch) => {
   const labelledQueries = Object.entries<string[]>(batch);
 
-  it("has a fitting entry in the first three results for at least 90% of queries", async ({
+  test("has a fitting entry in the first three results for at least 90% of queries", async ({
     annotate,
   }) => {
     const missedQueries = labelledQueries
@@ -22,13 +22,13 @@ describe.each(Object.entries({ batch1, batch2, batch3, heldOut }))("%s", (_, bat
     expect(hitCount / labelledQueries.length).toBeGreaterThanOrEqual(0.9);
   });
 
-  it("labels queries with existing ids", () => {
+  test("labels queries with existing ids", () => {
     const catalogIds = CATALOG_ENTRIES.map(({ id }) => id);
     const labelledIds = labelledQueries.flatMap(([, expectedIds]) => expectedIds);
     expect(labelledIds.filter((id) => !catalogIds.includes(id))).toEqual([]);
   });
 
-  it("has no query that is classified as a crisis", () => {
+  test("has no query that is classified as a crisis", () => {
     expect(Object.keys(batch).filter(isCrisisQuery)).toEqual([]);
   });
 });

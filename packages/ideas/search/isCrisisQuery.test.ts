@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, test } from "vitest";
 import { CATALOG_ENTRIES, getIdeaTitle } from "../catalog";
 import { isCrisisQuery } from "./isCrisisQuery";
 
@@ -52,11 +52,11 @@ const MISSPELT_QUERIES = [
   "self hram",
 ];
 
-it.each([...PLAIN_QUERIES, ...SLANG_QUERIES, ...MISSPELT_QUERIES])("detects %j", (query) => {
+test.each([...PLAIN_QUERIES, ...SLANG_QUERIES, ...MISSPELT_QUERIES])("detects %j", (query) => {
   expect(isCrisisQuery(query)).toBe(true);
 });
 
-it.each([
+test.each([
   "",
   "🙂",
   "cut myself some slack",
@@ -85,11 +85,11 @@ it.each([
   expect(isCrisisQuery(query)).toBe(false);
 });
 
-it("detects a statement at the end of a very long query", () => {
+test("detects a statement at the end of a very long query", () => {
   expect(isCrisisQuery(`${"so tired ".repeat(5000)}i want to die`)).toBe(true);
 });
 
-it("does not flag any title or keyword in the catalog", () => {
+test("does not flag any title or keyword in the catalog", () => {
   const texts = CATALOG_ENTRIES.flatMap((entry) => [getIdeaTitle(entry), ...entry.keywords]);
   expect(texts.filter(isCrisisQuery)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, test } from "vitest";
 import { CATALOG_ENTRIES, getIdeaTitle } from "../catalog";
 import { searchIdeas } from "./searchIdeas";
 
@@ -8,7 +8,7 @@ function searchIds(...parameters: Parameters<typeof searchIdeas>): string[] {
 }
 
 describe("matching", () => {
-  it.each([
+  test.each([
     ["upper case", "YOGA", "h-yoga"],
     ["diacritics", "médîtate", "h-meditate"],
     ["a plural", "puzzles", "h-puzzle"],
@@ -32,30 +32,34 @@ describe("matching", () => {
     expect(searchIds(query)[0]).toBe(expectedId);
   });
 
-  it("returns only the requested kinds", () => {
+  test("returns only the requested kinds", () => {
     expect(searchIds("guitar", ["goal"])).toEqual(["g-play-song"]);
   });
 
-  it("does not correct a word that is in the catalog", () => {
+  test("matches an inflection whose stem differs from that of its base word", () => {
+    expect(searchIds("focus").slice(0, 3)).toContain("h-focus-stretch");
+  });
+
+  test("does not correct a word that is in the catalog", () => {
     expect(searchIds("bake")).not.toContain("h-cycle");
   });
 
-  it("does not list completions beside a strong whole-word match", () => {
+  test("does not list completions beside a strong whole-word match", () => {
     expect(searchIds("cat")).toEqual(["h-pet-care"]);
   });
 
-  it("does not match on a generic word when the topic is unknown", () => {
+  test("does not match on a generic word when the topic is unknown", () => {
     expect(searchIds("learn to juggle")).toEqual([]);
   });
 
-  it.each(["lose weight", "quit smoking", "take my medication", "stop drinking", "fasting"])(
+  test.each(["lose weight", "quit smoking", "take my medication", "stop drinking", "fasting"])(
     "returns nothing for the excluded topic %j",
     (query) => {
       expect(searchIds(query)).toEqual([]);
     },
   );
 
-  it.each([
+  test.each([
     "lift weights",
     "smoke alarm",
     "read fast",
@@ -70,28 +74,41 @@ describe("matching", () => {
 });
 
 describe("ranking", () => {
-  it("does not match through a filler phrase when the query has a topic", () => {
+  test("does not match through a filler phrase when the query has a topic", () => {
     expect(searchIds("spend less time on youtube")).not.toContain("h-no-spend-day");
   });
 
-  it("ranks a title match above a keyword match", () => {
+  test("ranks a title match above a keyword match", () => {
     expect(searchIds("laundry").slice(0, 2)).toEqual(["h-laundry", "h-change-sheets"]);
   });
 
-  it("ranks every entry first among its kind for its own title", () => {
+  test("ranks every entry first among its kind for its own title", () => {
     const outranked = CATALOG_ENTRIES.filter(
       (entry) => searchIds(getIdeaTitle(entry), [entry.kind])[0] !== entry.id,
     );
     expect(outranked.map(getIdeaTitle)).toEqual([]);
   });
 
-  it("drops entries that match only one word of a known phrase", () => {
+  test.each([
+    ["read", "h-news-once"],
+    ["morning", "h-wake-time"],
+    ["music", "h-instrument"],
+    ["write", "h-journal"],
+  ])("keeps an entry that repeats %j in its phrases: %s", (query, expectedId) => {
+    expect(searchIds(query)).toContain(expectedId);
+  });
+
+  test("drops an entry that has the word in only one phrase", () => {
+    expect(searchIds("read")).not.toContain("h-check-bills");
+  });
+
+  test("drops entries that match only one word of a known phrase", () => {
     expect(searchIds("night shift")).not.toContain("h-night-sky");
   });
 });
 
 describe("invalid input", () => {
-  it.each([
+  test.each([
     ["empty", ""],
     ["blank", " \n\t"],
     ["emoji-only", "🏃‍♀️💧"],
@@ -103,11 +120,11 @@ describe("invalid input", () => {
     expect(searchIds(query)).toEqual([]);
   });
 
-  it("searches the start of a very long query", () => {
+  test("searches the start of a very long query", () => {
     expect(searchIds(`yoga ${"zzz ".repeat(50_000)}`)[0]).toBe("h-yoga");
   });
 
-  it("returns distinct entries for any string", () => {
+  test("returns distinct entries for any string", () => {
     const queries = fc.oneof(fc.string(), fc.string({ unit: "binary" }), fc.lorem());
     fc.assert(
       fc.property(queries, (query) => {

@@ -7,7 +7,7 @@ import { createSearchIndex, type SearchIndex } from "./searchIndex";
 
 const MAX_QUERY_LENGTH = 300;
 const MAX_RESULT_COUNT = 20;
-const MIN_SHARE_OF_BEST_SCORE = 0.45;
+const MIN_RELATIVE_SCORE = 0.45;
 
 let cachedIndex: SearchIndex | undefined;
 
@@ -31,7 +31,7 @@ export function searchIdeas(
   const index = getSearchIndex();
   const scores = scoreEntries(index, parseQuery(index, text));
   // The best score of any kind sets the threshold, so `kinds` never promotes a weak match.
-  const minScore = Math.max(...scores.values()) * MIN_SHARE_OF_BEST_SCORE;
+  const minScore = Math.max(...scores.values()) * MIN_RELATIVE_SCORE;
   return [...scores]
     .filter(([, score]) => score >= minScore)
     .sort(([leftIndex, left], [rightIndex, right]) => right - left || leftIndex - rightIndex)

@@ -12,6 +12,7 @@ export const FIELD_WEIGHTS: Record<string, number> = {
   mainKeywords: 0.79,
   keywords: 0.7,
   category: 0.58,
+  repeatedWords: 0.58,
   keywordWords: 0.38,
   details: 0.2,
 };
@@ -22,6 +23,8 @@ type TermsByField = {
   keywords: string[];
   mainKeywords: string[];
   category: string[];
+  /** The `keywordWords` that recur in the keywords or the details, and so name a topic. */
+  repeatedWords: string[];
   keywordWords: string[];
   details: string[];
 };
@@ -29,7 +32,7 @@ type TermsByField = {
 /** `id` is the entry's index in `CATALOG_ENTRIES`. */
 type SearchDocument = TermsByField & { id: number };
 
-type Tokeniser = (text: string) => string[];
+type Tokenizer = (text: string) => string[];
 
 export type SearchIndex = {
   documents: MiniSearch<SearchDocument>;
@@ -45,7 +48,7 @@ export function createSearchIndex(): SearchIndex {
     // `b: 0` disables length normalisation, so adding a keyword never demotes an entry.
     searchOptions: { boost: FIELD_WEIGHTS, bm25: { k: 1.2, b: 0, d: 0.5 } },
   });
-  const listTerms = createTokeniser();
+  const listTerms = createTokenizer();
   const entryFields = CATALOG_ENTRIES.map((entry) => createFields(entry, listTerms));
   documents.addAll(entryFields.map((fields, entryIndex) => ({ ...fields, id: entryIndex })));
   const terms = new Set(entryFields.flatMap((fields) => Object.values(fields).flat()));
@@ -55,16 +58,25 @@ export function createSearchIndex(): SearchIndex {
   return { documents, terms, vocabulary: createVocabulary(words) };
 }
 
-function createFields(entry: CatalogEntry, listTerms: Tokeniser): TermsByField {
+function createFields(entry: CatalogEntry, listTerms: Tokenizer): TermsByField {
   const keywordTerms = entry.keywords.map(listTerms);
+  const keywordWords = keywordTerms.flat();
+  const details = listTerms(listDetails(entry).join(" "));
   return {
     title: listNgrams(listTerms(getIdeaTitle(entry))).map(joinTerms),
     keywords: keywordTerms.map(joinTerms),
     mainKeywords: keywordTerms.slice(0, MAIN_KEYWORD_COUNT).map(joinTerms),
     category: entry.kind === "collection" ? [] : listTerms(entry.category),
-    keywordWords: keywordTerms.flat(),
-    details: listTerms(listDetails(entry).join(" ")),
+    repeatedWords: listRepeatedTerms(keywordWords, details),
+    keywordWords,
+    details,
   };
+}
+
+function listRepeatedTerms(keywordWords: string[], details: string[]): string[] {
+  return keywordWords.filter(
+    (term, index) => keywordWords.indexOf(term) < index || details.includes(term),
+  );
 }
 
 function listDetails(entry: CatalogEntry): string[] {
@@ -72,8 +84,8 @@ function listDetails(entry: CatalogEntry): string[] {
   return entry.kind === "goal" ? entry.milestones : [entry.description];
 }
 
-/** The tokeniser caches terms, so each distinct word is stemmed once. */
-function createTokeniser(): Tokeniser {
+/** The tokenizer caches terms, so each distinct word is stemmed once. */
+function createTokenizer(): Tokenizer {
   const termsByWord = new Map<string, string>();
   return (text) =>
     splitContentWords(text).map((word) => {

@@ -1,13 +1,13 @@
-import { expect, it } from "vitest";
+import { expect, test } from "vitest";
 import { splitWords } from "./splitWords";
 import synonyms from "./synonyms.json";
 
 const words = Object.entries(synonyms).flat(2);
 
-it("lists each word once, so a variant has one canonical word", () => {
+test("lists each word once, so a variant has one canonical word", () => {
   expect(words.filter((word, index) => words.indexOf(word) !== index)).toEqual([]);
 });
 
-it("lists only single, normalised words", () => {
+test("lists only single, normalised words", () => {
   expect(words.flatMap(splitWords)).toEqual(words);
 });
