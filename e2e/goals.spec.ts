@@ -1,19 +1,7 @@
 import { expect } from "@playwright/test";
 import { openGoalEditor } from "./screens/goalScreens";
+import { dragRow } from "./support/dragRow";
 import { test } from "./support/fixtures";
-import type { PreviewApp } from "./support/PreviewApp";
-
-async function dragMilestone(app: PreviewApp, sourceTitle: string, targetTitle: string) {
-  await app.getControl("button", `Reorder ${sourceTitle}`).hover();
-  const targetBox = await app.getControl("button", `Reorder ${targetTitle}`).boundingBox();
-  if (!targetBox) throw new Error(`The handle of targetTitle "${targetTitle}" is not visible`);
-  const { x, y, width, height } = targetBox;
-  await app.page.mouse.down();
-  await app.waitForPaint();
-  await app.page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
-  await app.waitForPaint();
-  await app.page.mouse.up();
-}
 
 test.beforeEach(async ({ app }) => {
   await app.openPreview({ scenario: "sample" });
@@ -21,7 +9,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test("a dragged milestone is saved in its new position", async ({ app }) => {
-  await dragMilestone(app, "Sit a past paper", "List the topics for each paper");
+  await dragRow(app, "Sit a past paper", "List the topics for each paper");
   await expect(app.getControl("textbox", "Milestone 1")).toHaveValue("Sit a past paper");
 
   await app.pressButton("Save");
