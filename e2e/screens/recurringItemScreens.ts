@@ -23,7 +23,7 @@ export const RECURRING_ITEM_SCREENS: ScreenDefinition[] = [
   {
     name: "chore-ideas",
     async open(app) {
-      await openFromList(app, "Chore ideas");
+      await openFromList(app, "Ideas");
       await app.pressButton("Add Put the bins out");
       await app.pressButton("Save");
     },

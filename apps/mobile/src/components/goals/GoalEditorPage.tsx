@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "../../navigation/routes";
-import { TextButton } from "../common/controls/TextButton";
 import { FormAppearanceField } from "../common/forms/AppearanceField";
 import { FormDateTimeField } from "../common/forms/DateTimeField";
 import { EditorScreen } from "../common/forms/EditorScreen";
 import { FormTextField } from "../common/forms/TextField";
+import { IdeasButton } from "../common/ideas/IdeasButton";
 import { MilestonesField } from "./MilestonesField";
 import { SupportingHabitsField } from "./SupportingHabitsField";
 import { useGoalEditorPage } from "./useGoalEditorPage";
@@ -12,17 +12,13 @@ import { useGoalEditorPage } from "./useGoalEditorPage";
 export function GoalEditorPage({ navigation, route }: PageProps<"GoalEditor">) {
   const { t } = useTranslation("goals");
   const { form, initialDraft, isNew, handleSave } = useGoalEditorPage(route.params);
-  const ideasButton = isNew && !route.params?.draft && (
-    <TextButton
-      label={t("tabs.Ideas")}
-      onPress={() => navigation.replace("IdeaPicker", { kind: "goal" })}
-    />
-  );
+  const canBrowseIdeas = isNew && !route.params?.draft;
+  const openIdeas = () => navigation.replace("IdeaPicker", { kind: "goal" });
 
   return (
     <EditorScreen
       title={t(isNew ? "editor.newTitle" : "editor.editTitle")}
-      headerAction={ideasButton}
+      headerAction={canBrowseIdeas && <IdeasButton onPress={openIdeas} />}
       onSave={handleSave}
     >
       <FormTextField
@@ -39,7 +35,6 @@ export function GoalEditorPage({ navigation, route }: PageProps<"GoalEditor">) {
         emptyLabel={t("noDueDate")}
       />
       <MilestonesField form={form} />
-      <SupportingHabitsField form={form} initialDraft={initialDraft} />
       <FormAppearanceField control={form.control} />
       <FormTextField
         multiline
@@ -48,6 +43,7 @@ export function GoalEditorPage({ navigation, route }: PageProps<"GoalEditor">) {
         label={t("editor.note")}
         placeholder={t("editor.notePlaceholder")}
       />
+      <SupportingHabitsField form={form} initialDraft={initialDraft} />
     </EditorScreen>
   );
 }

@@ -1,12 +1,12 @@
 import { selectGoalIds } from "@ringlet/store/goals/goalSelectors";
-import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../hooks/storeHooks";
 import type { PageProps } from "../../navigation/routes";
 import { Button } from "../common/controls/Button";
-import { TextButton } from "../common/controls/TextButton";
 import { EmptyState } from "../common/display/EmptyState";
+import { BrowseIdeasButton } from "../common/ideas/BrowseIdeasButton";
+import { IdeasButton } from "../common/ideas/IdeasButton";
 import { GoalRow } from "../common/items/GoalRow";
 import { Screen } from "../common/layout/Screen";
 import { SectionHeading } from "../common/layout/SectionHeading";
@@ -38,10 +38,7 @@ export function GoalsPage({ navigation }: PageProps<"Goals">) {
   return (
     <Screen
       header={
-        <StackHeader
-          title={t("sections.goals")}
-          action={<TextButton label={t("tabs.Ideas")} onPress={openIdeas} />}
-        />
+        <StackHeader title={t("sections.goals")} action={<IdeasButton onPress={openIdeas} />} />
       }
       footer={
         <Button
@@ -55,12 +52,7 @@ export function GoalsPage({ navigation }: PageProps<"Goals">) {
         header={
           activeIds.length === 0 && (
             <EmptyState title={t(`list.${emptyKey}.title`)} message={t(`list.${emptyKey}.message`)}>
-              <Button
-                variant="secondary"
-                icon={Lightbulb}
-                label={t("list.browseIdeas")}
-                onPress={openIdeas}
-              />
+              <BrowseIdeasButton kind="goal" onPress={openIdeas} />
             </EmptyState>
           )
         }

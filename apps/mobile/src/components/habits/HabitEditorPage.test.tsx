@@ -1,13 +1,14 @@
+import type { Habit } from "@ringlet/domain/habits/habitSchema";
 import { buildCompletions, buildHabit } from "@ringlet/test/builders";
 import {
   enterText,
-  flushPendingWork,
   openSection,
   pressButton,
+  pressButtonTwice,
   pressControl,
 } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 const customHabit = buildHabit({ target: 10, perDay: 3 });
 
@@ -18,14 +19,14 @@ async function openNewEditor() {
   return app;
 }
 
-async function openEditor(habit, completions = {}) {
+async function openEditor(habit: Habit, completions = {}) {
   const app = await renderApp({ data: { items: [habit], completions } });
   await pressButton(/^Read, /);
   await pressButton("Edit");
   return app;
 }
 
-async function readStoredItems(app) {
+async function readStoredItems(app: Awaited<ReturnType<typeof renderApp>>) {
   return Object.values((await app.readStoredData()).items);
 }
 
@@ -58,11 +59,8 @@ test("a new habit is saved with every field", async () => {
 test("a double press on Save creates one habit", async () => {
   const app = await openNewEditor();
   await enterText("Name", "Read");
-  const saveButton = screen.getByRole("button", { name: "Save" });
 
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await flushPendingWork();
+  await pressButtonTwice("Save");
 
   expect(await readStoredItems(app)).toHaveLength(1);
 });

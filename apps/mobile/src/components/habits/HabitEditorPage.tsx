@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "../../navigation/routes";
-import { TextButton } from "../common/controls/TextButton";
 import { FormAppearanceField } from "../common/forms/AppearanceField";
 import { EditorScreen } from "../common/forms/EditorScreen";
 import { FormTextField } from "../common/forms/TextField";
+import { IdeasButton } from "../common/ideas/IdeasButton";
 import { HabitReminderField } from "./HabitReminderField";
 import { ScheduleFields } from "./ScheduleFields";
 import { useHabitEditorPage } from "./useHabitEditorPage";
@@ -11,17 +11,13 @@ import { useHabitEditorPage } from "./useHabitEditorPage";
 export function HabitEditorPage({ navigation, route }: PageProps<"HabitEditor">) {
   const { t } = useTranslation("habits");
   const { form, isNew, handleSave } = useHabitEditorPage(route.params);
-  const ideasButton = isNew && !route.params?.draft && (
-    <TextButton
-      label={t("tabs.Ideas")}
-      onPress={() => navigation.replace("IdeaPicker", { kind: "habit" })}
-    />
-  );
+  const canBrowseIdeas = isNew && !route.params?.draft;
+  const openIdeas = () => navigation.replace("IdeaPicker", { kind: "habit" });
 
   return (
     <EditorScreen
       title={t(isNew ? "editor.newTitle" : "editor.editTitle")}
-      headerAction={ideasButton}
+      headerAction={canBrowseIdeas && <IdeasButton onPress={openIdeas} />}
       onSave={handleSave}
     >
       <FormTextField

@@ -1,15 +1,16 @@
+import type { Habit } from "@ringlet/domain/habits/habitSchema";
 import { buildHabit } from "@ringlet/test/builders";
 import { fireEventAsync, openSection, pressButton, pressControl } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
 import { screen } from "@testing-library/react-native";
 
-async function openHabits(items) {
+async function openHabits(items: Habit[]) {
   const app = await renderApp({ data: { items } });
   await openSection("Habits");
   return app;
 }
 
-async function listTodayNamesAfterRestart(app) {
+async function listTodayNamesAfterRestart(app: Awaited<ReturnType<typeof renderApp>>) {
   await app.restartApp();
   return screen.getAllByRole("checkbox").map(({ props }) => props.accessibilityLabel);
 }

@@ -1,6 +1,4 @@
 import { selectActiveHabits, selectArchivedHabits } from "@ringlet/store/habits/habitSelectors";
-import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
-import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../hooks/storeHooks";
@@ -8,14 +6,17 @@ import type { PageProps } from "../../navigation/routes";
 import { Button } from "../common/controls/Button";
 import { TextButton } from "../common/controls/TextButton";
 import { EmptyState } from "../common/display/EmptyState";
+import { BrowseIdeasButton } from "../common/ideas/BrowseIdeasButton";
+import { IdeasButton } from "../common/ideas/IdeasButton";
 import { ItemRow } from "../common/items/ItemRow";
 import { Screen } from "../common/layout/Screen";
+import { SectionHeading } from "../common/layout/SectionHeading";
 import { StackHeader } from "../common/layout/StackHeader";
 import { GroupedList } from "../common/lists/GroupedList";
 import { useCollapsibleSection } from "../common/lists/useCollapsibleSection";
 
 export function HabitsPage({ navigation }: PageProps<"Habits">) {
-  const { t } = useTranslation(["habits", "ideas"]);
+  const { t } = useTranslation("habits");
   const activeHabits = useAppSelector(selectActiveHabits);
   const archivedHabits = useAppSelector(selectArchivedHabits);
   const archivedSections = useCollapsibleSection(
@@ -24,22 +25,25 @@ export function HabitsPage({ navigation }: PageProps<"Habits">) {
     archivedHabits,
   );
   const reorderButton = activeHabits.length > 1 && (
-    <Button
-      variant="plain"
-      icon={ArrowUpDown}
-      label={t("list.reorder")}
-      onPress={() => navigation.navigate("HabitOrder")}
-    />
+    <TextButton label={t("list.reorder")} onPress={() => navigation.navigate("HabitOrder")} />
   );
   const openIdeas = () => navigation.navigate("IdeaPicker", { kind: "habit" });
+  const listHeader =
+    activeHabits.length === 0 ? (
+      <EmptyState title={t("list.empty.title")} message={t("list.empty.message")}>
+        <BrowseIdeasButton kind="habit" onPress={openIdeas} />
+      </EmptyState>
+    ) : (
+      <SectionHeading
+        title={t("list.count", { count: activeHabits.length })}
+        trailing={reorderButton}
+      />
+    );
 
   return (
     <Screen
       header={
-        <StackHeader
-          title={t("sections.habits")}
-          action={<TextButton label={t("tabs.Ideas")} onPress={openIdeas} />}
-        />
+        <StackHeader title={t("sections.habits")} action={<IdeasButton onPress={openIdeas} />} />
       }
       footer={
         <Button
@@ -50,22 +54,10 @@ export function HabitsPage({ navigation }: PageProps<"Habits">) {
       }
     >
       <GroupedList
-        header={
-          activeHabits.length === 0 && (
-            <EmptyState title={t("list.empty.title")} message={t("list.empty.message")}>
-              <Button
-                variant="secondary"
-                icon={Lightbulb}
-                label={t("ideas:browseHabits")}
-                onPress={openIdeas}
-              />
-            </EmptyState>
-          )
-        }
+        header={listHeader}
         sections={[{ key: "active", data: activeHabits }, ...archivedSections]}
         getRowKey={(habit) => habit.id}
         renderRow={(habit) => <ItemRow itemId={habit.id} />}
-        footer={reorderButton}
       />
     </Screen>
   );

@@ -1,4 +1,6 @@
+import { listDates } from "@ringlet/domain/dates/localDate";
 import type { Habit } from "@ringlet/domain/habits/habitSchema";
+import { buildCompletions } from "@ringlet/test/builders";
 import { buildIdeaHabit } from "@ringlet/test/ideaBuilders";
 import { pressButton, pressControl } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
@@ -7,8 +9,8 @@ import { screen } from "@testing-library/react-native";
 /** It has no Completion since its creation, so it gets the offer of the easier level. */
 const regularHabit = buildIdeaHabit("h-read", "regular");
 
-async function openDetail(habit: Habit) {
-  const app = await renderApp({ data: { items: [habit] } });
+async function openDetail(habit: Habit, completions = {}) {
+  const app = await renderApp({ data: { items: [habit], completions } });
   await pressButton(/^Read /);
   return app;
 }
@@ -22,7 +24,34 @@ test("the first step is shown until the first Completion", async () => {
   expect(screen.queryByText("First step")).toBeNull();
 });
 
-test("accepting an offer changes the habit to the offered level", async () => {
+describe("after three weeks at the target", () => {
+  beforeEach(async () => {
+    const habit = buildIdeaHabit("h-read", "easy");
+    const doneDates = listDates({ startDate: "2027-09-20", endDate: "2027-10-10" });
+    const counts = Object.fromEntries(doneDates.map((date) => [date, 1]));
+    await openDetail(habit, buildCompletions({ [habit.id]: counts }));
+  });
+
+  test("the detail offers the next level", () => {
+    expect(screen.getByRole("heading", { name: "Ready for a little more?" })).toBeOnTheScreen();
+    expect(screen.getByText("Read ten pages")).toBeOnTheScreen();
+  });
+
+  test("accepting sets the name and the target of the next level", async () => {
+    await pressButton("Switch to Regular");
+
+    expect(screen.getByRole("heading", { name: "Read ten pages" })).toBeOnTheScreen();
+    expect(screen.getByText("0 of 5")).toBeOnTheScreen();
+  });
+
+  test("accepting is not followed by a second offer", async () => {
+    await pressButton("Switch to Regular");
+
+    expect(screen.queryByRole("button", { name: /^Switch to/ })).toBeNull();
+  });
+});
+
+test("accepting the easier level renames the habit", async () => {
   await openDetail(regularHabit);
 
   await pressButton("Switch to Easy");

@@ -7,7 +7,7 @@ import { ScrollContent } from "../common/layout/ScrollContent";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { SupportContacts } from "../common/support/SupportContacts";
 
-/** Replaces the search results for a query about self-harm or suicide. */
+/** Replaces the results of a crisis query. The contacts come first, to stay above the keyboard. */
 export function CrisisSupport() {
   const { t } = useTranslation(["ideas", "support"]);
   const navigation = useNavigation();
@@ -16,10 +16,10 @@ export function CrisisSupport() {
   return (
     <ScrollContent>
       <SectionHeading title={t("support:heading")} />
+      <SupportContacts />
       <AppText tone="textSecondary" className="px-0.5">
         {t("support:disclaimer")}
       </AppText>
-      <SupportContacts />
       <Button
         variant="secondary"
         label={t("search.openSupport")}

@@ -1,8 +1,14 @@
 import { createMemoryStorage } from "@ringlet/dev/fakes/createMemoryStorage";
 import { EASY_START_IDEAS } from "@ringlet/ideas/starterPacks";
-import { openRootTab, openSettings, pressButton, pressControl } from "@ringlet/test/interactions";
+import {
+  openRootTab,
+  openSettings,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+} from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 
 const STEP_TITLES = [
@@ -152,12 +158,8 @@ describe("a starter pack selection", () => {
   test("is created once by a double press", async () => {
     const app = await renderFreshInstall("Start small");
     await pressControl("checkbox", /^Kitchen, /);
-    const button = screen.getByRole("button", { name: "Start with 1 pick" });
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await pressButtonTwice("Start with 1 pick");
 
     expect(Object.values((await app.readStoredData()).rooms)).toHaveLength(1);
   });

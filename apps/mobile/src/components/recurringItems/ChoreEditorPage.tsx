@@ -7,8 +7,8 @@ import { ChoiceField } from "../common/forms/ChoiceField";
 import { EditorScreen } from "../common/forms/EditorScreen";
 import { FormNumberField } from "../common/forms/NumberField";
 import { FormTextField } from "../common/forms/TextField";
+import { IdeasButton } from "../common/ideas/IdeasButton";
 import { InitialDoneDateField } from "../common/items/InitialDoneDateField";
-import { ChoreIdeasButton } from "./ChoreIdeasButton";
 import { ChoreReminderField } from "./ChoreReminderField";
 import { useChoreEditorPage } from "./useChoreEditorPage";
 
@@ -18,13 +18,12 @@ export function ChoreEditorPage({ navigation, route }: PageProps<"ChoreEditor">)
     route.params,
   );
   const canBrowseIdeas = !chore && !route.params?.ideaId;
+  const openIdeas = () => navigation.replace("ChoreIdeas");
 
   return (
     <EditorScreen
       title={t(chore ? "choreEditor.editTitle" : "choreEditor.newTitle")}
-      headerAction={
-        canBrowseIdeas && <ChoreIdeasButton onPress={() => navigation.replace("ChoreIdeas")} />
-      }
+      headerAction={canBrowseIdeas && <IdeasButton onPress={openIdeas} />}
       onSave={handleSave}
     >
       <FormTextField

@@ -1,9 +1,8 @@
 import { selectRecurringItems } from "@ringlet/store/recurringItems/recurringItemSelectors";
-import Lightbulb from "lucide-react-native/icons/lightbulb";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../hooks/storeHooks";
-import { Button } from "../common/controls/Button";
 import { EmptyState } from "../common/display/EmptyState";
+import { BrowseIdeasButton } from "../common/ideas/BrowseIdeasButton";
 import { ItemRow } from "../common/items/ItemRow";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { GroupedList } from "../common/lists/GroupedList";
@@ -31,12 +30,7 @@ export function RecurringItemList({ onBrowseIdeas }: { onBrowseIdeas(): void }) 
       header={
         activeSections.length === 0 && (
           <EmptyState title={t("list.empty.title")} message={t("list.empty.message")}>
-            <Button
-              variant="secondary"
-              icon={Lightbulb}
-              label={t("list.empty.browseIdeas")}
-              onPress={onBrowseIdeas}
-            />
+            <BrowseIdeasButton kind="chore" onPress={onBrowseIdeas} />
           </EmptyState>
         )
       }

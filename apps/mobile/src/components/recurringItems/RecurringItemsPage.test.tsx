@@ -1,19 +1,19 @@
 import { buildChore, buildCompletions, buildPerson } from "@ringlet/test/builders";
 import {
   enterText,
-  fireEventAsync,
   openRootTab,
   openSection,
   pickDateTime,
   pressButton,
+  pressButtonTwice,
   pressControl,
 } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 const chore = buildChore();
 
-const getButton = (name) => screen.getByRole("button", { name });
+const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
 
 async function openList(data = {}) {
   const app = await renderApp({ data });
@@ -123,10 +123,8 @@ describe("the chore editor", () => {
     const app = await openList();
     await pressButton("Add chore");
     await enterText("Name", "Descale");
-    const saveButton = getButton("Save");
 
-    fireEvent.press(saveButton);
-    await fireEventAsync(saveButton, "press");
+    await pressButtonTwice("Save");
 
     expect(Object.values((await app.readStoredData()).items)).toHaveLength(1);
   });
@@ -136,7 +134,7 @@ describe("the chore editor", () => {
     await pressButton("Add chore");
     await enterText("Name", "Descale");
 
-    await pressButton("Chore ideas");
+    await pressButton("Ideas");
     await pressButton("Discard");
 
     expect(screen.getByRole("heading", { name: "Chore ideas" })).toBeOnTheScreen();
@@ -180,7 +178,7 @@ describe("a chore idea", () => {
 
   test("shows Added once it is saved", async () => {
     await openList();
-    await pressButton("Chore ideas");
+    await pressButton("Ideas");
     await pressButton("Add Put the bins out");
 
     await pressButton("Save");
@@ -190,7 +188,7 @@ describe("a chore idea", () => {
 
   test("opens the chore that was created from it", async () => {
     await openList({ items: [buildChore({ title: "Bin night", sourceIdeaId: "chore-bins" })] });
-    await pressButton("Chore ideas");
+    await pressButton("Ideas");
 
     await pressButton("Added, open Put the bins out");
 

@@ -3,10 +3,10 @@ import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "../../navigation/routes";
 import { Button } from "../common/controls/Button";
+import { IdeasButton } from "../common/ideas/IdeasButton";
 import { Grid } from "../common/layout/Grid";
 import { Screen } from "../common/layout/Screen";
 import { StackHeader } from "../common/layout/StackHeader";
-import { ChoreIdeasButton } from "./ChoreIdeasButton";
 import { RecurringItemList } from "./RecurringItemList";
 
 export function RecurringItemsPage({ navigation }: PageProps<"RecurringItems">) {
@@ -18,7 +18,7 @@ export function RecurringItemsPage({ navigation }: PageProps<"RecurringItems">) 
       header={
         <StackHeader
           title={t("sections.recurringItems")}
-          action={<ChoreIdeasButton onPress={openIdeas} />}
+          action={<IdeasButton onPress={openIdeas} />}
         />
       }
       footer={

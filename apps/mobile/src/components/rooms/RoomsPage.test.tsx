@@ -1,20 +1,20 @@
 import { buildRoom, buildRoomTask } from "@ringlet/test/builders";
 import {
   enterText,
-  fireEventAsync,
   openRootTab,
   openSection,
   pickDateTime,
   pressButton,
+  pressButtonTwice,
   pressControl,
 } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 const DEEP_TASKS_SWITCH = /^Add deep-clean extras/;
 const dueTask = buildRoomTask({ everyDays: 7, initialDoneDate: "2027-10-07" });
 
-const getButton = (name) => screen.getByRole("button", { name });
+const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
 const listRingLabels = () =>
   screen.queryAllByRole("checkbox").map(({ props }) => props.accessibilityLabel);
 
@@ -91,10 +91,8 @@ describe("the room editor", () => {
 
   test("creates one room when Save is pressed twice", async () => {
     const app = await openNewRoomEditor();
-    const saveButton = getButton("Save");
 
-    fireEvent.press(saveButton);
-    await fireEventAsync(saveButton, "press");
+    await pressButtonTwice("Save");
 
     expect(Object.values((await app.readStoredData()).rooms)).toHaveLength(1);
   });
