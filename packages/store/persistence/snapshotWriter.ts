@@ -1,11 +1,10 @@
 import type { KeyValueStorage } from "@ringlet/platform/keyValueStorage";
 import { createSerialQueue } from "../serialQueue";
+import { removeSupersededKeys, removeUnreferencedKeys } from "./staleKeys";
 import {
   EMPTY_REVISION,
   getManifestKey,
   getPartKey,
-  KEY_PREFIX,
-  listPartKeys,
   POINTER_KEY,
   type Rows,
   SCHEMA_VERSION,
@@ -24,12 +23,17 @@ export function createSnapshotWriter(storage: KeyValueStorage, initialSnapshot: 
   let committed = initialSnapshot;
   let nextRevision = committed.revision + 1;
   let isPointerKnown = true;
+  // False while an interrupted write, of this launch or an earlier one, may have left keys behind.
+  let areKeysKnown = false;
 
   async function writeRows(rows: Rows): Promise<void> {
     const revision = nextRevision;
     const { entries, locations } = serializeChangedRows(rows, committed, revision);
     if (isPointerKnown && entries.length === 0 && rows.size === committed.rows.size) return;
 
+    const previous = committed;
+    const wereKeysKnown = areKeysKnown;
+    areKeysKnown = false;
     const manifest = JSON.stringify({ schemaVersion: SCHEMA_VERSION, rows: locations });
     await storage.multiSet([...entries, [getManifestKey(revision), manifest]]);
 
@@ -40,8 +44,13 @@ export function createSnapshotWriter(storage: KeyValueStorage, initialSnapshot: 
     isPointerKnown = true;
     committed = { revision, locations, rows };
 
-    // The change is committed. Keys that cannot be removed now are removed after the next write.
-    await removeUnreferencedKeys(storage, committed).catch(() => {});
+    try {
+      if (wereKeysKnown) await removeSupersededKeys(storage, previous, committed);
+      else await removeUnreferencedKeys(storage, committed);
+      areKeysKnown = true;
+    } catch {
+      // The change is committed. Keys that cannot be removed now are removed after the next write.
+    }
   }
 
   return (rows: Rows) => enqueueTask(() => writeRows(rows));
@@ -81,19 +90,4 @@ function serializeRow(row: object): string[] {
   const middleIndex = Math.floor(entries.length / 2);
   const halves = [entries.slice(0, middleIndex), entries.slice(middleIndex)];
   return halves.flatMap((half) => serializeRow(Object.fromEntries(half)));
-}
-
-async function removeUnreferencedKeys(
-  storage: KeyValueStorage,
-  { revision, locations }: Omit<Snapshot, "rows">,
-): Promise<void> {
-  const rowKeys = Object.entries(locations).flatMap(([rowName, location]) =>
-    listPartKeys(rowName, location),
-  );
-  const referencedKeys = new Set([POINTER_KEY, getManifestKey(revision), ...rowKeys]);
-  const storedKeys = await storage.getAllKeys();
-  const staleKeys = storedKeys.filter(
-    (key) => !referencedKeys.has(key) && key.startsWith(KEY_PREFIX),
-  );
-  if (staleKeys.length > 0) await storage.multiRemove(staleKeys);
 }
