@@ -57,6 +57,7 @@ export function createTestServices() {
   const sharedTexts: string[] = [];
 
   const services = {
+    appRuntime: { hasStaleTimeZone: () => false, reloadApp: async () => {} },
     appShortcuts: createFakeAppShortcuts(),
     backupAuthorization: createFakeBackupAuthorization(),
     backupStore: createFakeBackupStore(),

@@ -20,6 +20,7 @@ export function createBrowserServices(parameters: URLSearchParams): AppServices 
   const isInMemory = parameters.has("scenario") || parameters.has("importPath");
 
   return {
+    appRuntime: { hasStaleTimeZone: () => false, reloadApp: async () => window.location.reload() },
     appShortcuts: { setShortcuts: () => {}, addSelectionListener: () => () => {} },
     ...createPreviewBackupServices(parameters),
     appSwitcherCover: { enableCover: () => () => {} },

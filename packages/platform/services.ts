@@ -1,4 +1,5 @@
 import type { AppLifecycle } from "./appLifecycle";
+import type { AppRuntime } from "./appRuntime";
 import type { AppShortcuts } from "./appShortcuts";
 import type { AppSwitcherCover } from "./appSwitcherCover";
 import type { BackupAuthorization } from "./backupAuthorization";
@@ -20,6 +21,7 @@ import type { WidgetBridge } from "./widgetBridge";
 
 /** Everything that the app needs from the device. Each entry point supplies an implementation. */
 export type Services = {
+  appRuntime: AppRuntime;
   appShortcuts: AppShortcuts;
   backupAuthorization: BackupAuthorization;
   backupStore: BackupStore;

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { v4 as createUuid } from "uuid";
 import type { AppServices } from "../hooks/useServices";
 import { appLifecycle } from "./appLifecycle";
+import { createAppRuntime } from "./appRuntime";
 import { createAppShortcuts } from "./appShortcuts";
 import { appSwitcherCover } from "./appSwitcherCover";
 import { cryptoProvider } from "./cryptoProvider";
@@ -24,6 +25,7 @@ export function createDeviceServices(): AppServices {
   const reminders = createReminders();
 
   return {
+    appRuntime: createAppRuntime(),
     appShortcuts: createAppShortcuts(),
     ...createDriveServices(),
     appSwitcherCover,

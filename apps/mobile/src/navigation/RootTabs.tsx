@@ -5,10 +5,13 @@ import { TodayPage } from "../components/today/TodayPage";
 import { YearPage } from "../components/year/YearPage";
 import { RootTabBar } from "./RootTabBar";
 import type { RootTabParamList } from "./routes";
+import { useReloadOnTimeZoneChange } from "./useReloadOnTimeZoneChange";
 
 const Tabs = createBottomTabNavigator<RootTabParamList>();
 
 export function RootTabs() {
+  useReloadOnTimeZoneChange();
+
   return (
     <Tabs.Navigator
       tabBar={(props) => <RootTabBar {...props} />}

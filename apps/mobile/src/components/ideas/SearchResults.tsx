@@ -17,7 +17,7 @@ export function SearchResults({ query, preferredKind, onClear }: SearchResultsPr
     ...searchIdeas(query).filter(({ kind }) => kind !== preferredKind),
   ];
   const summary = t("search.resultCount", { count: results.length });
-  useAnnouncement(summary);
+  useAnnouncement(summary, { shouldInterrupt: true });
 
   return (
     <GroupedList

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { FocusSession } from "@ringlet/domain/focus/focusSessionSchema";
 import { useTranslation } from "react-i18next";
+import { usePressThrottle } from "../../hooks/usePressThrottle";
 import { IconButton } from "../common/controls/IconButton";
 import { SESSION_APPEARANCE } from "../common/focus/sessionAppearance";
 import { useCountdown, usePauseToggle } from "../common/focus/sessionHooks";
@@ -13,6 +14,8 @@ export function ActiveSessionCard({ session }: { session: FocusSession }) {
   const navigation = useNavigation();
   const { progress, description } = useCountdown(session);
   const pauseToggle = usePauseToggle(session);
+  const throttlePress = usePressThrottle();
+  const togglePause = () => throttlePress(pauseToggle.onPress);
   const { icon, hue } = SESSION_APPEARANCE[session.kind];
 
   return (
@@ -22,7 +25,7 @@ export function ActiveSessionCard({ session }: { session: FocusSession }) {
         hue={hue}
         title={t(`kinds.${session.kind}`)}
         subtitle={description}
-        trailing={<IconButton {...pauseToggle} variant="muted" />}
+        trailing={<IconButton {...pauseToggle} variant="muted" onPress={togglePause} />}
         onPress={() => navigation.navigate("Focus")}
       >
         <ProgressBar progress={progress} hue={hue} />

@@ -32,6 +32,15 @@ test("Today shows the new date on a return to the foreground", async () => {
   expect(screen.getByRole("checkbox", { name: "Read" })).not.toBeChecked();
 });
 
+test("the previous day's Undo is absent on a return to the foreground", async () => {
+  const app = await renderApp({ data });
+  await pressControl("checkbox", "Read");
+
+  await app.suspendApp(DAY_MS);
+
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+});
+
 test("a count has the new date when the app stays open from 23:59 to 00:01", async () => {
   const app = await renderApp({ data, now: "2027-10-14T23:59" });
   await advanceTime(2 * MINUTE_MS);

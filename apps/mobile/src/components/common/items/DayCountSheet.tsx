@@ -39,7 +39,7 @@ export function DayCountSheet({
   const { hues, ringStrokeWidth } = useTheme();
   const dispatch = useAppDispatch();
   const total = getRequiredCount(item);
-  useAnnouncement(t("fraction", { value: count, total }));
+  useAnnouncement(t("fraction", { value: count, total }), { shouldInterrupt: true });
   const setCount = (nextCount: number) => dispatch(setCompletionCount(item.id, date, nextCount));
 
   return (

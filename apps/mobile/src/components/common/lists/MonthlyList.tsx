@@ -2,8 +2,7 @@ import type { RecentMonthsSelector } from "@ringlet/store/records/createRecentMo
 import { type ReactNode, useState } from "react";
 import { useAppSelector } from "../../../hooks/storeHooks";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { AppText } from "../display/AppText";
-import { SectionHeading } from "../layout/SectionHeading";
+import { CaptionedHeading } from "../layout/CaptionedHeading";
 import { GroupedList } from "./GroupedList";
 
 const MONTHS_PER_PAGE = 6;
@@ -32,15 +31,9 @@ export function MonthlyList<Row extends { id: string }>({
   const sections = months.map(({ month, records }) => ({
     key: month,
     heading: (
-      <SectionHeading
+      <CaptionedHeading
         title={formatDate(`${month}-01`, "monthYear")}
-        trailing={
-          describeTotal && (
-            <AppText variant="caption" tone="textSecondary">
-              {describeTotal(records)}
-            </AppText>
-          )
-        }
+        caption={describeTotal?.(records) ?? null}
       />
     ),
     data: records,

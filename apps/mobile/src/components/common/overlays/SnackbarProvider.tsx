@@ -25,7 +25,7 @@ export function useShowSnackbar(): ShowSnackbar {
 }
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
-  const { deviceSettings } = useServices();
+  const { deviceSettings, lifecycle } = useServices();
   const isLocked = useIsContentLocked();
   const [content, setContent] = useState<SnackbarContent | null>(null);
   const [isPersistent, setIsPersistent] = useState(false);
@@ -47,6 +47,15 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
     const timeoutId = setTimeout(() => setContent(null), SNACKBAR_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [content, isPersistent]);
+
+  // Timers stop in the background, so an Undo could otherwise return on a later day.
+  useEffect(
+    () =>
+      lifecycle.addChangeListener((lifecycleState) => {
+        if (lifecycleState === "background") setContent(null);
+      }),
+    [lifecycle],
+  );
 
   return (
     <ShowSnackbarContext value={setContent}>
