@@ -11,7 +11,6 @@ import {
   setCompletionCount,
 } from "@ringlet/store/completions/completionThunks";
 import { createHabit, moveHabit, updateHabit } from "@ringlet/store/habits/habitThunks";
-import { dismissLevelOffer } from "@ringlet/store/ideas/levelOfferThunks";
 import { itemsDeleted } from "@ringlet/store/items/itemsSlice";
 import { archiveItem, restoreItem } from "@ringlet/store/items/itemThunks";
 import { createChore, createPerson } from "@ringlet/store/recurringItems/recurringItemThunks";
@@ -79,7 +78,7 @@ export const ITEM_ACTIONS = [
   ),
   defineAction("createPerson", [intervalDraft], createPerson),
   defineRecordAction("deleteItem", listItems, [], ({ id }) => itemsDeleted([id])),
-  ...[archiveItem, restoreItem, dismissLevelOffer].map((createThunk) =>
+  ...[archiveItem, restoreItem].map((createThunk) =>
     defineRecordAction(createThunk.name, listItems, [], ({ id }) => createThunk(id)),
   ),
 

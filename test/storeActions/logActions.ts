@@ -26,7 +26,12 @@ import { winsDeleted } from "@ringlet/store/wins/winsSlice";
 import { saveWin } from "@ringlet/store/wins/winThunks";
 import fc from "fast-check";
 import { defineAction, defineRecordAction } from "./defineAction";
-import { localTimeArbitrary, recentDateArbitrary, textArbitrary } from "./valueArbitraries";
+import {
+  localTimeArbitrary,
+  moodArbitrary,
+  recentDateArbitrary,
+  textArbitrary,
+} from "./valueArbitraries";
 
 const listCheckIns = (data: UserData) => listAllRecords(data.checkIns);
 const listFasts = (data: UserData) => listAllRecords(data.fasts);
@@ -38,7 +43,7 @@ const listFinishedSessions = (data: UserData) =>
 
 const checkInFields = fc.record({
   date: recentDateArbitrary,
-  mood: fc.constantFrom(1, 2, 3, 4, 5),
+  mood: moodArbitrary,
   note: fc.option(textArbitrary),
 });
 const winDraft = fc.record({ text: textArbitrary, date: fc.option(recentDateArbitrary) });

@@ -6,6 +6,7 @@ import { settingsChanged, tipDismissed } from "@ringlet/store/settings/settingsS
 import fc from "fast-check";
 import { defineAction } from "./defineAction";
 import { GOAL_ACTIONS } from "./goalActions";
+import { IDEA_ACTIONS } from "./ideaActions";
 import { ITEM_ACTIONS } from "./itemActions";
 import { LOG_ACTIONS } from "./logActions";
 import { localTimeArbitrary } from "./valueArbitraries";
@@ -39,5 +40,11 @@ export const storeStepArbitrary = fc.record({
     { weight: 8, arbitrary: fc.nat(5 * MINUTE_MS) },
     { weight: 1, arbitrary: fc.integer({ min: -DAY_MS, max: 10 * DAY_MS }) },
   ),
-  action: fc.oneof(...ITEM_ACTIONS, ...GOAL_ACTIONS, ...LOG_ACTIONS, ...SETTING_ACTIONS),
+  action: fc.oneof(
+    ...ITEM_ACTIONS,
+    ...GOAL_ACTIONS,
+    ...IDEA_ACTIONS,
+    ...LOG_ACTIONS,
+    ...SETTING_ACTIONS,
+  ),
 });

@@ -28,6 +28,8 @@ export const recentDateArbitrary = fc
 
 export const localTimeArbitrary = fc.constantFrom("00:00", "07:30", "12:00", "23:59");
 
+export const moodArbitrary = fc.constantFrom(1, 2, 3, 4, 5);
+
 export const appearanceArbitraries = {
   icon: fc.constantFrom(...ICON_NAMES),
   hue: fc.constantFrom(...hueSchema.options),
