@@ -1,6 +1,6 @@
 import { isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 
-type Element = { type: unknown; props: Record<string, unknown>; parent: Element | null };
+type Element = typeof screen.root;
 
 const CONTROL_ROLES = /^(button|checkbox|link|radio|switch|tab)$/;
 const NON_BLANK_TEXT = /\S/;
@@ -14,8 +14,7 @@ function isControl({ type, props }: Element): boolean {
 
 /** Finds controls by their handlers, so the result does not depend on roles or labels. */
 export function listControls(): Element[] {
-  const controls: Element[] = screen.root.findAll(isControl);
-  return controls.filter((control) => !isHiddenFromAccessibility(control));
+  return screen.root.findAll(isControl).filter((control) => !isHiddenFromAccessibility(control));
 }
 
 function listComponentNames(element: Element | null): string[] {
@@ -26,10 +25,12 @@ function listComponentNames(element: Element | null): string[] {
 
 /** Returns the nearest component names of each control that lacks a role or an accessible name. */
 export function listUnlabelledControls(): string[] {
-  const labelledControls = new Set<Element>([
+  const labelledControls = new Set([
     ...screen.queryAllByRole(CONTROL_ROLES, { name: NON_BLANK_TEXT }),
     // The platform gives a text input its role.
-    ...screen.queryAllByLabelText(NON_BLANK_TEXT).filter(({ type }) => type === "TextInput"),
+    ...screen
+      .queryAllByLabelText(NON_BLANK_TEXT)
+      .filter(({ type }) => String(type) === "TextInput"),
   ]);
   return listControls()
     .filter((control) => !labelledControls.has(control))

@@ -1,3 +1,4 @@
+import { listDoneDates } from "@ringlet/domain/completions/completionLog";
 import { habitDraftSchema } from "@ringlet/domain/habits/habitSchema";
 import { MAX_INTERVAL_LENGTH } from "@ringlet/domain/items/intervalFieldSchemas";
 import { choreDraftSchema, intervalUnitSchema } from "@ringlet/domain/recurringItems/choreSchema";
@@ -34,6 +35,12 @@ import {
 const listItems = (data: UserData) => Object.values(data.items);
 const listHabits = (data: UserData) => listItems(data).filter(({ kind }) => kind === "habit");
 const listCompletable = (data: UserData) => listItems(data).filter((item) => item.kind !== "goal");
+const listDoneCompletions = ({ completions, items }: UserData) =>
+  Object.keys(items).flatMap((itemId) =>
+    Object.keys(completions)
+      .flatMap((month) => listDoneDates(completions, itemId, month))
+      .map((date) => ({ itemId, date })),
+  );
 const listRooms = (data: UserData) => Object.values(data.rooms);
 
 const habitFields = fc.record({
@@ -102,10 +109,14 @@ export const ITEM_ACTIONS = [
     [recentDateArbitrary, fc.nat(20)],
     ({ id }, date, count) => setCompletionCount(id, date, count),
   ),
-  ...[incrementCompletion, decrementCompletion, backdateCompletion, markDateMissed].map(
-    (createThunk) =>
-      defineRecordAction(createThunk.name, listItems, [recentDateArbitrary], ({ id }, date) =>
-        createThunk(id, date),
-      ),
+  ...[decrementCompletion, backdateCompletion].map((createThunk) =>
+    defineRecordAction(createThunk.name, listDoneCompletions, [], ({ itemId, date }) =>
+      createThunk(itemId, date),
+    ),
+  ),
+  ...[incrementCompletion, markDateMissed].map((createThunk) =>
+    defineRecordAction(createThunk.name, listItems, [recentDateArbitrary], ({ id }, date) =>
+      createThunk(id, date),
+    ),
   ),
 ];

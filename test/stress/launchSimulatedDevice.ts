@@ -38,10 +38,9 @@ export async function launchSimulatedDevice() {
       storage.faults.mutationLimit = Number.POSITIVE_INFINITY;
     },
 
-    /** Kills the process, with no final write, and returns the data that the next launch loads. */
+    /** Closes the store without a final write, and returns the data that the next launch loads. */
     async restartApp() {
       device.store.close();
-      vi.clearAllTimers();
       device.store = await openStore(services);
       return device.store.dispatch((_dispatch, _getState, { database }) => database.loadedData);
     },
