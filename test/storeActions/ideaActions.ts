@@ -1,7 +1,7 @@
-import type { Habit } from "@ringlet/domain/habits/habitSchema";
 import { roomTypeSchema } from "@ringlet/domain/rooms/roomSchema";
 import { HABIT_IDEAS } from "@ringlet/ideas/catalog";
 import { createHabitDraft } from "@ringlet/ideas/habitLevels";
+import { selectHabits } from "@ringlet/store/habits/habitSelectors";
 import { createHabit } from "@ringlet/store/habits/habitThunks";
 import { addHabitIdea } from "@ringlet/store/ideas/addedIdeas";
 import { selectLevelOffer } from "@ringlet/store/ideas/ideaSelectors";
@@ -33,13 +33,14 @@ const starterSelection = fc.record({
   rooms: fc.array(starterRoom, { maxLength: 2 }),
 });
 
-/** Does nothing when `habit` has no offer. */
-function acceptCurrentOffer(habit: Habit, shouldRevert: boolean): AppThunk {
+function acceptEveryLevelOffer(shouldRevert: boolean): AppThunk {
   return (dispatch, getState) => {
-    const offer = selectLevelOffer(getState(), habit);
-    if (!offer) return;
-    dispatch(acceptLevelOffer(habit.id, offer));
-    if (shouldRevert) dispatch(revertLevelChange(habit));
+    for (const habit of selectHabits(getState())) {
+      const offer = selectLevelOffer(getState(), habit);
+      if (!offer) continue;
+      dispatch(acceptLevelOffer(habit.id, offer));
+      if (shouldRevert) dispatch(revertLevelChange(habit));
+    }
   };
 }
 
@@ -49,6 +50,6 @@ export const IDEA_ACTIONS = [
   defineAction("createIdeaHabit", [habitIdea, ideaLevel], (idea, level) =>
     createHabit(createHabitDraft(idea, level)),
   ),
-  defineRecordAction("acceptLevelOffer", listIdeaHabits, [fc.boolean()], acceptCurrentOffer),
+  defineAction("acceptEveryLevelOffer", [fc.boolean()], acceptEveryLevelOffer),
   defineRecordAction("dismissLevelOffer", listIdeaHabits, [], ({ id }) => dismissLevelOffer(id)),
 ];
