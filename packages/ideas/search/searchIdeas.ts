@@ -3,22 +3,24 @@ import type { CatalogEntry } from "../ideaSchema";
 import { hasExcludedTopic } from "./hasExcludedTopic";
 import { parseQuery } from "./parseQuery";
 import { scoreEntries } from "./scoreEntries";
-import { createSearchIndex, type SearchIndex } from "./searchIndex";
+import { buildSearchIndex, type SearchIndex } from "./searchIndex";
 
 const MAX_QUERY_LENGTH = 300;
 const MAX_RESULT_COUNT = 20;
 const MIN_RELATIVE_SCORE = 0.45;
 
-let cachedIndex: SearchIndex | undefined;
+const indexBuild = buildSearchIndex();
+let builtIndex: SearchIndex | undefined;
 
-function getSearchIndex(): SearchIndex {
-  cachedIndex ??= createSearchIndex();
-  return cachedIndex;
+/** Indexes one more batch of entries. Returns whether the index is complete. */
+export function advanceIndexBuild(): boolean {
+  builtIndex ??= indexBuild.next().value;
+  return builtIndex !== undefined;
 }
 
-/** Builds the index ahead of the first keystroke. Later calls do nothing. */
-export function prepareSearchIndex(): void {
-  getSearchIndex();
+function getSearchIndex(): SearchIndex {
+  while (builtIndex === undefined) advanceIndexBuild();
+  return builtIndex;
 }
 
 /** Returns the entries of the given `kinds` that match `query`, best first. */

@@ -2,7 +2,9 @@ import MiniSearch from "minisearch";
 import { CATALOG_ENTRIES, getIdeaTitle } from "../catalog";
 import type { CatalogEntry } from "../ideaSchema";
 import { CANONICAL_WORDS, getWordTerm, joinTerms, listNgrams, splitContentWords } from "./terms";
-import { createVocabulary, type Vocabulary } from "./vocabulary";
+import { addWords, type Vocabulary } from "./vocabulary";
+
+const BATCH_SIZE = 10;
 
 /** An entry lists its most central keywords first. */
 const MAIN_KEYWORD_COUNT = 4;
@@ -40,7 +42,8 @@ export type SearchIndex = {
   vocabulary: Vocabulary;
 };
 
-export function createSearchIndex(): SearchIndex {
+/** Yields after each `BATCH_SIZE` entries, so that the caller can spread the work over frames. */
+export function* buildSearchIndex(): Generator<undefined, SearchIndex> {
   const documents = new MiniSearch<SearchDocument>({
     fields: Object.keys(FIELD_WEIGHTS),
     stringifyField: (fieldTerms: string[]) => fieldTerms.join(" "),
@@ -49,13 +52,18 @@ export function createSearchIndex(): SearchIndex {
     searchOptions: { boost: FIELD_WEIGHTS, bm25: { k: 1.2, b: 0, d: 0.5 } },
   });
   const listTerms = createTokenizer();
-  const entryFields = CATALOG_ENTRIES.map((entry) => createFields(entry, listTerms));
-  documents.addAll(entryFields.map((fields, entryIndex) => ({ ...fields, id: entryIndex })));
-  const terms = new Set(entryFields.flatMap((fields) => Object.values(fields).flat()));
+  const terms = new Set<string>();
+  const vocabulary: Vocabulary = new Map();
 
-  const texts = CATALOG_ENTRIES.flatMap((entry) => [getIdeaTitle(entry), ...entry.keywords]);
-  const words = [...splitContentWords(texts.join(" ")), ...CANONICAL_WORDS.keys()];
-  return { documents, terms, vocabulary: createVocabulary(words) };
+  for (const [entryIndex, entry] of CATALOG_ENTRIES.entries()) {
+    const fields = createFields(entry, listTerms);
+    documents.add({ ...fields, id: entryIndex });
+    for (const term of Object.values(fields).flat()) terms.add(term);
+    addWords(vocabulary, splitContentWords([getIdeaTitle(entry), ...entry.keywords].join(" ")));
+    if (documents.documentCount % BATCH_SIZE === 0) yield;
+  }
+  addWords(vocabulary, CANONICAL_WORDS.keys());
+  return { documents, terms, vocabulary };
 }
 
 function createFields(entry: CatalogEntry, listTerms: Tokenizer): TermsByField {

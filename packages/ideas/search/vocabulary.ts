@@ -7,16 +7,12 @@ const MIN_LENGTH_FOR_TWO_EDITS = 8;
 /** Occurrence counts by word, partitioned by first letter so that a fuzzy lookup scans few words. */
 export type Vocabulary = Map<string, SearchableMap<number>>;
 
-export function createVocabulary(words: string[]): Vocabulary {
-  const wordCounts = new Map<string, number>();
-  for (const word of words) wordCounts.set(word, (wordCounts.get(word) ?? 0) + 1);
-  const vocabulary: Vocabulary = new Map();
-  for (const [word, count] of wordCounts) {
+export function addWords(vocabulary: Vocabulary, words: Iterable<string>): void {
+  for (const word of words) {
     const partition = vocabulary.get(word.charAt(0)) ?? new SearchableMap<number>();
-    partition.set(word, count);
+    partition.update(word, (count = 0) => count + 1);
     vocabulary.set(word.charAt(0), partition);
   }
-  return vocabulary;
 }
 
 export function hasWord(vocabulary: Vocabulary, word: string): boolean {

@@ -25,6 +25,7 @@ export function FastLogScreen() {
       footer={<FastButtons />}
     >
       <MonthlyList
+        initialCellCount={4}
         header={
           <>
             <FastStatusCard />

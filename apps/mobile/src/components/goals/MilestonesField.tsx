@@ -1,4 +1,5 @@
 import type { MilestoneDraft } from "@ringlet/domain/goals/goalDraft";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Field } from "../common/forms/Field";
 import { SortableList } from "../common/lists/SortableList";
@@ -7,7 +8,7 @@ import { MilestoneInput } from "./MilestoneInput";
 import { PendingMilestoneInput } from "./PendingMilestoneInput";
 import { useMilestonesField } from "./useMilestonesField";
 
-export function MilestonesField({ form }: { form: GoalForm }) {
+export const MilestonesField = memo(function MilestonesField({ form }: { form: GoalForm }) {
   const { t } = useTranslation("goals");
   const { milestones, errors, invalidInputRef, ...actions } = useMilestonesField(form);
   const getLabel = (index: number) => t("editor.milestoneLabel", { position: index + 1 });
@@ -41,4 +42,4 @@ export function MilestonesField({ form }: { form: GoalForm }) {
       />
     </Field>
   );
-}
+});

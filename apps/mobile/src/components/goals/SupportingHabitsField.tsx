@@ -2,9 +2,11 @@ import type { GoalDraft } from "@ringlet/domain/goals/goalDraft";
 import { describeSchedule } from "@ringlet/i18n/describeSchedule";
 import { joinDetails } from "@ringlet/i18n/joinDetails";
 import { type HabitOption, selectHabitOptions } from "@ringlet/store/goals/habitOptions";
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../hooks/storeHooks";
+import { useDeferredSlice } from "../../hooks/useDeferredSlice";
 import { useFormatters } from "../../hooks/useFormatters";
 import { ITEM_ICONS } from "../../theme/itemIcons";
 import { Field } from "../common/forms/Field";
@@ -12,23 +14,29 @@ import { ChoiceRow } from "../common/lists/ChoiceRow";
 import { RowGroup } from "../common/lists/RowGroup";
 import type { GoalForm } from "./goalForm";
 
+const INITIAL_ROW_COUNT = 3;
+
 type SupportingHabitsFieldProps = { form: GoalForm; initialDraft: GoalDraft };
 
-export function SupportingHabitsField({ form, initialDraft }: SupportingHabitsFieldProps) {
+export const SupportingHabitsField = memo(function SupportingHabitsField({
+  form,
+  initialDraft,
+}: SupportingHabitsFieldProps) {
   const { t } = useTranslation("goals");
   const options = useAppSelector((state) => selectHabitOptions(state, initialDraft));
+  const mountedOptions = useDeferredSlice(options, INITIAL_ROW_COUNT);
 
   if (options.length === 0) return null;
   return (
     <Field label={t("supportingHabits")}>
       <RowGroup>
-        {options.map((option) => (
+        {mountedOptions.map((option) => (
           <HabitOptionRow key={option.id} form={form} option={option} />
         ))}
       </RowGroup>
     </Field>
   );
-}
+});
 
 function HabitOptionRow({ form, option }: { form: GoalForm; option: HabitOption }) {
   const { t } = useTranslation("goals");

@@ -1,11 +1,16 @@
 import type { HabitDraft } from "@ringlet/domain/habits/habitSchema";
 import { DEFAULT_REMINDER_TIMES } from "@ringlet/domain/reminders/reminderSettingsSchema";
+import { memo } from "react";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { PermissionBanner } from "../common/reminders/PermissionBanner";
 import { ReminderTimeCard } from "../common/reminders/ReminderTimeCard";
 
-export function HabitReminderField({ control }: { control: Control<HabitDraft> }) {
+export const HabitReminderField = memo(function HabitReminderField({
+  control,
+}: {
+  control: Control<HabitDraft>;
+}) {
   const { t } = useTranslation("reminders");
   const { field, formState } = useController({ control, name: "reminderTime" });
 
@@ -22,4 +27,4 @@ export function HabitReminderField({ control }: { control: Control<HabitDraft> }
       />
     </>
   );
-}
+});

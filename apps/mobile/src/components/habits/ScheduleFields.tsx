@@ -1,6 +1,7 @@
 import { periodSchema } from "@ringlet/domain/dates/period";
 import { SCHEDULE_PRESETS } from "@ringlet/domain/habits/habitSchedule";
 import { type HabitDraft, MAX_HABIT_TARGET, MAX_PER_DAY } from "@ringlet/domain/habits/habitSchema";
+import { memo } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChoiceField } from "../common/forms/ChoiceField";
@@ -11,7 +12,11 @@ import { WeekdaysField } from "./WeekdaysField";
 
 const PRESET_OPTIONS = [...SCHEDULE_PRESETS, "custom"] as const;
 
-export function ScheduleFields({ form }: { form: UseFormReturn<HabitDraft> }) {
+export const ScheduleFields = memo(function ScheduleFields({
+  form,
+}: {
+  form: UseFormReturn<HabitDraft>;
+}) {
   const { t } = useTranslation("habits");
   const { schedule, preset, updateSchedule, handlePresetChange, handlePerDayChange } =
     useScheduleFields(form);
@@ -63,4 +68,4 @@ export function ScheduleFields({ form }: { form: UseFormReturn<HabitDraft> }) {
       />
     </>
   );
-}
+});

@@ -2,8 +2,11 @@ import { COLLECTIONS } from "@ringlet/ideas/catalog";
 import type { Idea } from "@ringlet/ideas/ideaSchema";
 import { listCollectionIdeas } from "@ringlet/ideas/relatedIdeas";
 import { ScrollView, View } from "react-native";
+import { useDeferredSlice } from "../../hooks/useDeferredSlice";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { CollectionCard } from "./CollectionCard";
+
+const INITIAL_CARD_COUNT = 3;
 
 /** The collections that have an idea of `kind`, in one scrolling row. */
 export function CollectionCarousel({ kind }: { kind: Idea["kind"] }) {
@@ -11,6 +14,7 @@ export function CollectionCarousel({ kind }: { kind: Idea["kind"] }) {
   const collections = COLLECTIONS.filter((collection) =>
     listCollectionIdeas(collection).some((idea) => idea.kind === kind),
   );
+  const mountedCollections = useDeferredSlice(collections, INITIAL_CARD_COUNT);
 
   return (
     <View className="-mx-4">
@@ -20,7 +24,7 @@ export function CollectionCarousel({ kind }: { kind: Idea["kind"] }) {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2.5 px-4"
       >
-        {collections.map((collection) => (
+        {mountedCollections.map((collection) => (
           <View key={collection.id} className={cellClassName}>
             <CollectionCard collection={collection} />
           </View>

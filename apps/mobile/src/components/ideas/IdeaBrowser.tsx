@@ -1,4 +1,5 @@
 import { CATEGORIES, COLLECTIONS } from "@ringlet/ideas/catalog";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
@@ -18,7 +19,7 @@ export type IdeaFilter = (typeof FILTERS)[number];
 type IdeaBrowserProps = { filter: IdeaFilter; onFilterChange(filter: IdeaFilter): void };
 
 /** The content of the library while the search field is empty. */
-export function IdeaBrowser({ filter, onFilterChange }: IdeaBrowserProps) {
+export const IdeaBrowser = memo(function IdeaBrowser({ filter, onFilterChange }: IdeaBrowserProps) {
   const { t } = useTranslation("ideas");
   const isLargeText = useIsLargeText();
 
@@ -57,7 +58,7 @@ export function IdeaBrowser({ filter, onFilterChange }: IdeaBrowserProps) {
           <CollectionCarousel kind={filter} />
           <Recommendations kind={filter} />
           <SectionHeading title={t("categories.title")} />
-          <Grid>
+          <Grid initialCellCount={4}>
             {CATEGORIES.map((category) => (
               <CategoryCard key={category.id} category={category} preferredKind={filter} />
             ))}
@@ -66,4 +67,4 @@ export function IdeaBrowser({ filter, onFilterChange }: IdeaBrowserProps) {
       )}
     </ScrollContent>
   );
-}
+});

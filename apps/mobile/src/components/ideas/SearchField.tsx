@@ -1,4 +1,3 @@
-import { prepareSearchIndex } from "@ringlet/ideas/search/searchIdeas";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
@@ -22,7 +21,6 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         placeholder={t(isLargeText ? "search.label" : "search.placeholder")}
         value={value}
         onChangeText={onChange}
-        onFocus={() => prepareSearchIndex()}
         autoCorrect={false}
         enterKeyHint="search"
         className={`min-h-12 rounded-control border border-outline bg-surface pl-11 ${hasText ? "pr-12" : "pr-3"}`}

@@ -1,5 +1,6 @@
 import type { Idea } from "@ringlet/ideas/ideaSchema";
 import { searchIdeas } from "@ringlet/ideas/search/searchIdeas";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../common/display/Banner";
 import { useAnnouncement } from "../common/display/useAnnouncement";
@@ -10,7 +11,11 @@ import { SearchResultRow } from "./SearchResultRow";
 
 type SearchResultsProps = { query: string; preferredKind?: Idea["kind"]; onClear(): void };
 
-export function SearchResults({ query, preferredKind, onClear }: SearchResultsProps) {
+export const SearchResults = memo(function SearchResults({
+  query,
+  preferredKind,
+  onClear,
+}: SearchResultsProps) {
   const { t } = useTranslation("ideas");
   const results = [
     ...(preferredKind ? searchIdeas(query, [preferredKind]) : []),
@@ -34,10 +39,11 @@ export function SearchResults({ query, preferredKind, onClear }: SearchResultsPr
           )}
         </>
       }
+      initialCellCount={10}
       sections={[{ key: "results", data: results }]}
       getRowKey={(result) => result.id}
       renderRow={(result) => <SearchResultRow result={result} />}
       footer={<CreateFromQuery query={query} preferredKind={preferredKind} />}
     />
   );
-}
+});

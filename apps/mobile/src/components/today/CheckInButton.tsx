@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
@@ -11,7 +12,7 @@ import { useTodayMood } from "./useTodayMood";
 /** In a narrower window the label would leave too little width for the summary's headline. */
 const MIN_LABELLED_WINDOW_WIDTH = 375;
 
-export function CheckInButton() {
+export const CheckInButton = memo(function CheckInButton() {
   const { t } = useTranslation("today");
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
@@ -27,4 +28,4 @@ export function CheckInButton() {
     return <IconButton {...buttonProps} variant="muted" />;
   }
   return <ChoiceChip {...buttonProps} type="button" />;
-}
+});

@@ -27,6 +27,7 @@ export function WinsPage() {
       footer={<Button label={t("add")} onPress={handleAdd} />}
     >
       <MonthlyList
+        initialCellCount={7}
         header={
           <>
             <WinTextField control={control} maxHeight={MAX_FIELD_HEIGHT} />

@@ -1,12 +1,13 @@
 import type { Hue } from "@ringlet/domain/appearance/appearanceSchema";
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { View } from "react-native";
 import { useTheme } from "../../../theme/ThemeScope";
 import { Icon } from "./Icon";
 
 type IconTileProps = { icon: LucideIcon; hue: Hue; size?: number };
 
-export function IconTile({ icon, hue, size = 44 }: IconTileProps) {
+export const IconTile = memo(function IconTile({ icon, hue, size = 44 }: IconTileProps) {
   const { hues } = useTheme();
 
   return (
@@ -17,4 +18,4 @@ export function IconTile({ icon, hue, size = 44 }: IconTileProps) {
       <Icon icon={icon} hue={hue} size={size / 2} />
     </View>
   );
-}
+});

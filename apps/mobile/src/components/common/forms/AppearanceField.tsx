@@ -1,7 +1,7 @@
 import { type Hue, hueSchema, type IconName } from "@ringlet/domain/appearance/appearanceSchema";
 import Check from "lucide-react-native/icons/check";
 import Pencil from "lucide-react-native/icons/pencil";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { type Control, type FieldPath, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, View } from "react-native";
@@ -14,8 +14,7 @@ import { IconSheet } from "./IconSheet";
 
 type Appearance = { icon: IconName; hue: Hue };
 
-/** Edits the `icon` and `hue` fields of a form. */
-export function FormAppearanceField<Values extends Appearance, Output>({
+function AppearanceField<Values extends Appearance, Output>({
   control,
 }: {
   control: Control<Values, unknown, Output>;
@@ -83,3 +82,6 @@ export function FormAppearanceField<Values extends Appearance, Output>({
     </Field>
   );
 }
+
+/** Edits the `icon` and `hue` fields of a form. */
+export const FormAppearanceField = memo(AppearanceField) as typeof AppearanceField;

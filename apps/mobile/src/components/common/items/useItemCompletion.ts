@@ -9,6 +9,7 @@ import {
   decrementCompletion,
   incrementTodayCompletion,
 } from "@ringlet/store/completions/completionThunks";
+import { startTransition } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "../../../hooks/storeHooks";
 import { useCompletionHaptic } from "../../../hooks/useCompletionHaptic";
@@ -44,13 +45,11 @@ export function useItemCompletion() {
       label: t("snackbar.backdate"),
       onPress: () => backdateFromDate(item, date),
     };
-    showSnackbar({
-      message:
-        count >= total
-          ? t("snackbar.done", { name })
-          : t("snackbar.partial", { name, count, total }),
-      actions: canBackdate ? [backdateAction, undoAction] : [undoAction],
-    });
+    const message =
+      count >= total ? t("snackbar.done", { name }) : t("snackbar.partial", { name, count, total });
+    const actions = canBackdate ? [backdateAction, undoAction] : [undoAction];
+    // As a transition, the snackbar does not delay the frame that fills the ring.
+    startTransition(() => showSnackbar({ message, actions }));
   }
 
   return { incrementToday, decrementOnDate };

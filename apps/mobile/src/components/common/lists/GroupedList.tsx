@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { type ScrollViewProps, SectionList, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { CARET_CLEARANCE, CONTENT_PADDING } from "../layout/contentPadding";
+import { GroupedRow } from "./GroupedRow";
 
 export type ListSection<Row> = {
   key: string;
@@ -16,6 +17,8 @@ type GroupedListProps<Row> = {
   renderRow(row: Row): ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
+  /** The cells in the first frame: one for each row, and one for each section's start and end. */
+  initialCellCount?: number;
   /** Called near the end of the list, to load an earlier part of a long history. */
   onEndReached?(): void;
 };
@@ -27,6 +30,7 @@ export function GroupedList<Row>({
   renderRow,
   header,
   footer,
+  initialCellCount = 14,
   onEndReached,
 }: GroupedListProps<Row>) {
   return (
@@ -34,11 +38,12 @@ export function GroupedList<Row>({
       sections={sections}
       keyExtractor={getRowKey}
       renderItem={({ item, index, section }) => (
-        <View
-          className={`overflow-hidden border-divider border-x border-b bg-surface ${index === 0 ? "rounded-t-card border-t" : ""} ${index === section.data.length - 1 ? "mb-3 rounded-b-card" : ""}`}
-        >
-          {renderRow(item)}
-        </View>
+        <GroupedRow
+          row={item}
+          renderRow={renderRow}
+          isFirst={index === 0}
+          isLast={index === section.data.length - 1}
+        />
       )}
       renderSectionHeader={({ section }) => renderBlock(section.heading)}
       ListHeaderComponent={renderBlock(header)}
@@ -46,7 +51,7 @@ export function GroupedList<Row>({
       onEndReached={onEndReached}
       renderScrollComponent={renderScrollView}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={14}
+      initialNumToRender={initialCellCount}
       windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -14,6 +14,7 @@ type MonthlyListProps<Row> = {
   renderRow(record: Row): ReactNode;
   header?: ReactNode;
   emptyState?: ReactNode;
+  initialCellCount?: number;
 };
 
 /** A history with one section per month. It reads earlier months as the user scrolls. */
@@ -23,6 +24,7 @@ export function MonthlyList<Row extends { id: string }>({
   renderRow,
   header,
   emptyState,
+  initialCellCount,
 }: MonthlyListProps<Row>) {
   const { formatDate } = useFormatters();
   const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
@@ -43,6 +45,7 @@ export function MonthlyList<Row extends { id: string }>({
     <GroupedList
       header={header}
       footer={months.length === 0 && emptyState}
+      initialCellCount={initialCellCount}
       sections={sections}
       getRowKey={({ id }) => id}
       renderRow={renderRow}

@@ -4,10 +4,13 @@ import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Sortable from "react-native-sortables";
+import { useDeferredSlice } from "../../../hooks/useDeferredSlice";
 import { IconButton } from "../controls/IconButton";
 import { Icon } from "../display/Icon";
 import { Card } from "../layout/Card";
 import { ScrollRefContext } from "../layout/ScrollContent";
+
+const INITIAL_ROW_COUNT = 12;
 
 type SortableListProps<Row> = {
   rows: Row[];
@@ -27,6 +30,7 @@ export function SortableList<Row>({
 }: SortableListProps<Row>) {
   const { t } = useTranslation();
   const scrollRef = use(ScrollRefContext);
+  const mountedRows = useDeferredSlice(rows, INITIAL_ROW_COUNT);
   const moveActions = [
     { name: "moveUp", label: t("sortable.moveUp") },
     { name: "moveDown", label: t("sortable.moveDown") },
@@ -39,7 +43,7 @@ export function SortableList<Row>({
   return (
     <Sortable.Grid
       customHandle
-      data={rows}
+      data={mountedRows}
       keyExtractor={getRowKey}
       rowGap={8}
       overDrag="vertical"
