@@ -1,19 +1,8 @@
 import type { KeyValueStorage } from "@ringlet/platform/keyValueStorage";
-import { clear, delMany, getMany, keys as listKeys, setMany } from "idb-keyval";
 import { createSeededStorage } from "../fakes/createSeededStorage";
 import { createScenarioData, scenarioNameSchema } from "../scenarios/createScenarioData";
+import { indexedDbStorage } from "./indexedDbStorage";
 import { loadImportPath } from "./loadImportPath";
-
-const indexedDbStorage: KeyValueStorage = {
-  clear: () => clear(),
-  getAllKeys: () => listKeys<string>(),
-  async multiGet(keys) {
-    const values = await getMany<string | undefined>([...keys]);
-    return keys.map((key, index) => [key, values[index] ?? null]);
-  },
-  multiSet: (entries) => setMany(entries),
-  multiRemove: (keys) => delMany([...keys]),
-};
 
 /**
  * The data of `importPath`, or else of `scenario`, lives in memory. With neither parameter, data is
