@@ -71,7 +71,8 @@ function createFormatters({ languageTag, uses24HourClock }: LocaleOptions) {
   function formatTime(time: LocalTime): string {
     const options: Intl.DateTimeFormatOptions = { hour: "numeric", minute: "2-digit" };
     if (uses24HourClock !== null) options.hourCycle = uses24HourClock ? "h23" : "h12";
-    return formatUtc(`${REFERENCE_MONDAY}T${time}:00Z`, "time", options);
+    // Hermes on Android implements h23 with the pattern letter `k`, which counts from 1 to 24.
+    return formatUtc(`${REFERENCE_MONDAY}T${time}:00Z`, "time", options).replace(/^24/, "00");
   }
 
   function formatNumber(value: number): string {
