@@ -1,4 +1,5 @@
 import Trash from "lucide-react-native/icons/trash";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "../../navigation/routes";
 import { Button } from "../common/controls/Button";
@@ -18,6 +19,8 @@ export function CheckInPage(props: PageProps<"CheckIn">) {
   const { t } = useTranslation("checkIns");
   const page = useCheckInPage(props);
   const { date, today, checkIn } = page;
+  // The footer is below the fold, so it mounts after the first frame.
+  const isFooterMounted = useDeferredValue(true, false);
   const deleteButton = checkIn && (
     <IconButton icon={Trash} label={t("delete")} onPress={page.handleDelete} />
   );
@@ -44,7 +47,7 @@ export function CheckInPage(props: PageProps<"CheckIn">) {
           />
         )}
         <CheckInHistory selectedDate={date} onSelectDate={page.handleSelectDate} />
-        <SupportFooter />
+        {isFooterMounted && <SupportFooter />}
       </ScrollContent>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { joinDetails } from "@ringlet/i18n/joinDetails";
 import type { CatalogEntry } from "@ringlet/ideas/ideaSchema";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../hooks/useFormatters";
 import { ITEM_ICONS } from "../../theme/itemIcons";
@@ -10,7 +11,7 @@ import { IdeaRow } from "./IdeaRow";
 
 const TITLE_TEST_ID = "idea-search-result-name";
 
-export function SearchResultRow({ result }: { result: CatalogEntry }) {
+export const SearchResultRow = memo(function SearchResultRow({ result }: { result: CatalogEntry }) {
   const { t } = useTranslation("ideas");
   const navigation = useNavigation();
   const formatters = useFormatters();
@@ -35,4 +36,4 @@ export function SearchResultRow({ result }: { result: CatalogEntry }) {
       subtitle={joinDetails(kindLabel, describeIdea(result, formatters))}
     />
   );
-}
+});

@@ -26,8 +26,7 @@ export const SearchResults = memo(function SearchResults({
 
   return (
     <GroupedList
-      // The key resets the scroll position, so that each query shows its best results.
-      key={query}
+      scrollResetKey={query}
       header={
         <>
           <SectionHeading title={summary} />

@@ -1,8 +1,11 @@
 import type { DaySummary } from "@ringlet/domain/today/daySummary";
 import { selectDueGoalIds } from "@ringlet/store/goals/goalSelectors";
+import { selectDaySummary } from "@ringlet/store/today/todaySelectors";
 import Sun from "lucide-react-native/icons/sun";
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useTheme } from "../../theme/ThemeScope";
@@ -12,7 +15,7 @@ import { Card } from "../common/layout/Card";
 import { CelebrationBurst } from "../common/progress/CelebrationBurst";
 import { ProgressRing } from "../common/progress/ProgressRing";
 import { CheckInButton } from "./CheckInButton";
-import { useDaySummary } from "./useDaySummary";
+import { useIsCelebrating } from "./useIsCelebrating";
 
 /** Wrapped text would change the card's height, and move the rows below it between two taps. */
 const SINGLE_LINE_PROPS = { numberOfLines: 1 };
@@ -23,11 +26,18 @@ function getProgressStage({ doneCount, dueCount }: DaySummary, dueGoalCount: num
   return doneCount < dueCount ? "started" : "halfway";
 }
 
-/** Due goals are not in the ring's total, so an overdue goal never keeps a day from completing. */
+/** The summary is deferred, so that it does not delay the frame that fills a tapped ring. */
 export function DaySummaryCard() {
+  const summary = useAppSelector((state) => selectDaySummary(state, "all"), shallowEqual);
+  const deferredSummary = useDeferredValue(summary);
+  return <SummaryContent summary={deferredSummary} />;
+}
+
+/** Due goals are not in the ring's total, so an overdue goal never keeps a day from completing. */
+const SummaryContent = memo(function SummaryContent({ summary }: { summary: DaySummary }) {
   const { t } = useTranslation("today");
   const { colors, ringStrokeWidth } = useTheme();
-  const { summary, isCelebrating } = useDaySummary();
+  const isCelebrating = useIsCelebrating(summary);
   const { doneCount, dueCount, totalCount } = summary;
   const dueGoalCount = useAppSelector((state) => selectDueGoalIds(state).length);
   const isLargeText = useIsLargeText();
@@ -76,4 +86,4 @@ export function DaySummaryCard() {
       {isLargeText && summaryText}
     </Card>
   );
-}
+});
