@@ -13,6 +13,8 @@ async function getCenter(locator: Locator) {
 export async function dragRow(app: PreviewApp, sourceName: string, targetName: string) {
   const source = app.getControl("button", `Reorder ${sourceName}`);
   const target = app.getControl("button", `Reorder ${targetName}`);
+  // react-native-sortables ignores a drag until it has switched its rows to absolute positions.
+  await app.page.locator('[style*="position: absolute"]').filter({ has: source }).waitFor();
   await source.hover();
   const start = await getCenter(source);
   const end = await getCenter(target);
