@@ -38,7 +38,7 @@ export function DayBarChart({ days, hue, formatValue }: DayBarChartProps) {
       {days.map(({ date, minutes }) => (
         <View key={date} className="flex-1 gap-1">
           {formatValue && minutes > 0 && (
-            <AppText variant="micro" tone="textSecondary" className="text-center">
+            <AppText variant="micro" tone="textSecondary" className="-mx-1 text-center">
               {formatValue(minutes)}
             </AppText>
           )}
