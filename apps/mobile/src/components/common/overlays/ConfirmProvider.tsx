@@ -32,7 +32,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     return new Promise((resolve) => setRequest({ ...options, resolve }));
   }, []);
 
-  function resolveRequest(isConfirmed: boolean) {
+  function closeDialog(isConfirmed: boolean) {
     request?.resolve(isConfirmed);
     setRequest(null);
   }
@@ -41,7 +41,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     <ConfirmContext value={confirm}>
       {children}
       {request && (
-        <DialogLayer label={request.title} position="center" onClose={() => resolveRequest(false)}>
+        <DialogLayer label={request.title} position="center" onClose={() => closeDialog(false)}>
           <Card className="w-full max-w-96 shrink">
             <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-5">
               <AppText role="heading" variant="heading">
@@ -53,12 +53,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
               <Button
                 variant="danger"
                 label={request.confirmLabel}
-                onPress={() => resolveRequest(true)}
+                onPress={() => closeDialog(true)}
               />
               <Button
                 variant="secondary"
                 label={request.cancelLabel ?? t("actions.cancel")}
-                onPress={() => resolveRequest(false)}
+                onPress={() => closeDialog(false)}
               />
             </ScrollView>
           </Card>
