@@ -16,11 +16,11 @@ test("ten years of data are backed up and restored", async ({ app }) => {
 test("a passphrase that is set from the backup page encrypts the next backup", async ({ app }) => {
   await app.openPreview({ scenario: "sample" });
   await signInToDrive(app);
-  await app.pressButton(/^New backups are not encrypted/);
+  await app.pressButton(/^Passphrase, Off/);
   await app.enterText("New passphrase", "correct horse");
   await app.enterText("Type it again", "correct horse");
   await app.pressButton("Save");
-  await expect(app.getControl("button", /^New backups are encrypted/)).toBeVisible();
+  await expect(app.getControl("button", /^Passphrase, On/)).toBeVisible();
 
   await app.pressButton("Back up now");
 

@@ -91,13 +91,13 @@ test("an upload that outlasts a visit to the page appears in the next visit's li
 test("the page says when backups are encrypted", async () => {
   await renderBackupPage({ services: await createServicesWithPassphrase() });
 
-  expect(screen.getByText("New backups are encrypted")).toBeOnTheScreen();
+  expect(screen.getByText("On: exports and backups are encrypted")).toBeOnTheScreen();
 });
 
 test("the encryption row opens the passphrase page", async () => {
   await renderBackupPage();
 
-  await pressButton(/^New backups are not encrypted/);
+  await pressButton(/^Passphrase, Off/);
 
   expect(screen.getByLabelText("New passphrase")).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "../../navigation/routes";
 import { BackupBrowser } from "../common/backup/BackupBrowser";
+import { PassphraseRow } from "../common/dataTransfer/PassphraseRow";
 import { RouteImportFlow } from "../common/dataTransfer/RouteImportFlow";
 import { Screen } from "../common/layout/Screen";
 import { StackHeader } from "../common/layout/StackHeader";
 import { BackupFooter } from "./BackupFooter";
-import { EncryptionRow } from "./EncryptionRow";
 import { useBackupPage } from "./useBackupPage";
 
 export function BackupPage({ navigation }: PageProps<"Backup">) {
@@ -25,7 +25,7 @@ export function BackupPage({ navigation }: PageProps<"Backup">) {
     >
       <BackupBrowser
         browser={browser}
-        settingsRow={<EncryptionRow />}
+        settingsRow={<PassphraseRow />}
         notConfiguredAction={{
           label: t("notConfigured.action"),
           onPress: () => navigation.replace("DataTransfer"),

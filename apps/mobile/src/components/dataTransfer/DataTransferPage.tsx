@@ -1,5 +1,6 @@
 import FileDown from "lucide-react-native/icons/file-down";
 import { useTranslation } from "react-i18next";
+import { PassphraseRow } from "../common/dataTransfer/PassphraseRow";
 import { RouteImportFlow } from "../common/dataTransfer/RouteImportFlow";
 import { useImportSource } from "../common/dataTransfer/useImportSource";
 import { Screen } from "../common/layout/Screen";
@@ -8,7 +9,6 @@ import { StackHeader } from "../common/layout/StackHeader";
 import { ListRow } from "../common/lists/ListRow";
 import { RowGroup } from "../common/lists/RowGroup";
 import { ExportCard } from "./ExportCard";
-import { PassphraseRow } from "./PassphraseRow";
 
 export function DataTransferPage() {
   const { t } = useTranslation("dataTransfer");

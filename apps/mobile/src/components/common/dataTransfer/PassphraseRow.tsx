@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useTranslation } from "react-i18next";
-import { usePassphraseStatus } from "../common/dataTransfer/usePassphraseStatus";
-import { ListRow } from "../common/lists/ListRow";
+import { ListRow } from "../lists/ListRow";
+import { usePassphraseStatus } from "./usePassphraseStatus";
 
-export function EncryptionRow() {
-  const { t } = useTranslation("backup");
+export function PassphraseRow() {
+  const { t } = useTranslation("dataTransfer");
   const navigation = useNavigation();
   const status = usePassphraseStatus();
 
@@ -13,8 +13,8 @@ export function EncryptionRow() {
     <ListRow
       icon={KeyRound}
       hue="violet"
-      title={t(`encryption.${status}.title`)}
-      subtitle={t(`encryption.${status}.subtitle`)}
+      title={t("passphrase.title")}
+      subtitle={t(`passphrase.status.${status}`)}
       onPress={() => navigation.navigate("Passphrase")}
     />
   );
