@@ -12,12 +12,13 @@ const t = i18n.getFixedT(null, "items");
 
 const MAX_PERIOD_DAY_COUNTS = { week: 7, month: 31, quarter: 92 };
 
-/** "Every day", "Every 2 weeks". */
+/** "Every day", "Every 2 weeks". A multiple of 7 days is described in weeks. */
 export function describeInterval({ everyN, unit }: Interval): string {
+  if (unit === "day" && everyN % 7 === 0) return t("interval.week", { count: everyN / 7 });
   return t(`interval.${unit}`, { count: everyN });
 }
 
-/** "3 days a week", "Every day, 8 times a day", "Once a month, on Sat or Sun". */
+/** "3 times a week", "Every day, 8 times a day", "Once a month, on Sat or Sun". */
 export function describeSchedule(schedule: HabitSchedule, formatters: Formatters): string {
   const { period, target, perDay, weekdays } = schedule;
   const dayCount = target / perDay;
@@ -30,7 +31,8 @@ export function describeSchedule(schedule: HabitSchedule, formatters: Formatters
   if (period === "week" && dayCount === weekdayNames.length) {
     clauses.push(describeRequiredWeekdays(weekdays, weekdayNames));
   } else {
-    const isCountedInDays = isWholeDays && target > 1;
+    // "3 times a week, 2 times a day" would be ambiguous, so it is "3 days a week, 2 times a day".
+    const isCountedInDays = isWholeDays && perDay > 1;
     clauses.push(
       isCountedInDays
         ? t(`schedule.days.${period}`, { count: dayCount })

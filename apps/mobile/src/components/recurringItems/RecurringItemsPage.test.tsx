@@ -42,7 +42,7 @@ describe("the list", () => {
 
     await pressControl("checkbox", "Water the plants");
 
-    expect(getButton("Water the plants, Every 7 days · Due 21 Oct")).toBeOnTheScreen();
+    expect(getButton("Water the plants, Every week · Due 21 Oct")).toBeOnTheScreen();
   });
 
   test("keeps the row order after a completion", async () => {
@@ -150,7 +150,7 @@ describe("the person editor", () => {
 
     await pressButton("Save");
 
-    expect(getButton("Jo, Every 14 days · Due 18 Oct")).toBeOnTheScreen();
+    expect(getButton("Jo, Every 2 weeks · Due 18 Oct")).toBeOnTheScreen();
   });
 
   test("rejects a nickname of 31 characters and keeps the text", async () => {

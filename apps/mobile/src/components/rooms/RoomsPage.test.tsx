@@ -40,7 +40,7 @@ test("acceptance check 5, room freshness: a weekly task done 7 days ago shows 0 
 
   await pressButton("Back");
   await openRootTab("Today");
-  expect(getButton("Mop the floor, Kitchen · Every 7 days")).toBeOnTheScreen();
+  expect(getButton("Mop the floor, Kitchen · Every week")).toBeOnTheScreen();
 });
 
 test("a room without an enabled task shows No tasks", async () => {
@@ -131,7 +131,7 @@ describe("the room detail", () => {
 
     await pressButton(/^So-so/);
 
-    expect(getButton("Clean inside the microwave, Every 21 days · Due today")).toBeOnTheScreen();
+    expect(getButton("Clean inside the microwave, Every 3 weeks · Due today")).toBeOnTheScreen();
   });
 
   test("leaves the switch off when the condition sheet is closed", async () => {
@@ -190,7 +190,7 @@ describe("the task editor", () => {
 
     await pressButton("Save");
 
-    expect(getButton("Oil the board, Every 14 days · Due 24 Oct")).toBeOnTheScreen();
+    expect(getButton("Oil the board, Every 2 weeks · Due 24 Oct")).toBeOnTheScreen();
   });
 
   test("changes the frequency of a task", async () => {
