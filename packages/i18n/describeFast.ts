@@ -2,6 +2,7 @@ import { addDays, type LocalDate, toLocalDate, toLocalTime } from "@ringlet/doma
 import type { EndedFast, Fast } from "@ringlet/domain/fasting/fastSchema";
 import type { Formatters } from "./formatters";
 import { i18n } from "./i18n";
+import { preventLineBreaks } from "./preventLineBreaks";
 
 const t = i18n.getFixedT(null, "fasting");
 
@@ -21,7 +22,7 @@ export function describeFastRange(
 ): string {
   const describeDateTime = (dateTime: string) =>
     t("history.dateTime", {
-      date: formatDate(toLocalDate(dateTime), "dayMonth"),
+      date: preventLineBreaks(formatDate(toLocalDate(dateTime), "dayMonth")),
       time: formatTime(toLocalTime(dateTime)),
     });
   const isSameDate = toLocalDate(startAt) === toLocalDate(endAt);
