@@ -6,8 +6,10 @@ export type AmountIssue =
 
 type ParseResult = { amount: number } | { issue: AmountIssue };
 
-/** The cent signs are kept, and so rejected: without its sign, "50¢" would be read as 50. */
-const IGNORED_CHARACTERS = /\p{Format}|(?![¢￠])\p{Currency_Symbol}/gu;
+const FORMAT_CHARACTERS = /\p{Format}/gu;
+const CURRENCY_SYMBOLS = /\p{Currency_Symbol}/gu;
+/** Without its symbol, "50¢" would be read as 50 and "12€50" as 1250. */
+const SIGNIFICANT_SYMBOL = /[¢￠]|\d.*\p{Currency_Symbol}.*\d/u;
 const LETTER = /\p{Letter}/u;
 const DIGITS_AND_SEPARATORS = /^[., ]*\d[\d., ]*$/;
 /** An integer part, then optionally a decimal separator and up to two digits. */
@@ -22,9 +24,12 @@ const LONG_FRACTION = /[.,]\d{3,}$/;
  * is ambiguous: it is 1250 if `formatNumber` groups with a comma, and is rejected otherwise.
  */
 export function parseAmount(text: string, formatNumber: (value: number) => string): ParseResult {
-  const signedText = normalizeText(text);
+  const normalizedText = normalizeText(text);
+  if (LETTER.test(normalizedText)) return { issue: "hasLetters" };
+  if (SIGNIFICANT_SYMBOL.test(normalizedText)) return { issue: "notNumber" };
+
+  const signedText = normalizedText.replace(CURRENCY_SYMBOLS, "").trim();
   if (signedText === "") return { issue: "empty" };
-  if (LETTER.test(signedText)) return { issue: "hasLetters" };
 
   const unsignedText = signedText.replace(/^[+-] */, "");
   if (!DIGITS_AND_SEPARATORS.test(unsignedText)) return { issue: "notNumber" };
@@ -45,7 +50,7 @@ export function parseAmount(text: string, formatNumber: (value: number) => strin
 /** Maps the variants of each digit, sign and separator to ASCII. */
 function normalizeText(text: string): string {
   return normalizeDigits(text)
-    .replace(IGNORED_CHARACTERS, "")
+    .replace(FORMAT_CHARACTERS, "")
     .replace(/[−–—－]/g, "-")
     .replace(/[٫．。]/g, ".")
     .replace(/[،，]/g, ",")
