@@ -47,10 +47,10 @@ export function findRecord<T>(log: MonthlyLog<T>, id: string): T | null {
   return Object.values(log).find((records) => id in records)?.[id] ?? null;
 }
 
-/** Inserts or replaces `record`, and moves it when the month of its date has changed. */
+/** Inserts or replaces `record`. It keeps its position unless the month of its date has changed. */
 export function upsertRecord<T extends DatedRecord>(log: MonthlyLog<T>, record: T): MonthlyLog<T> {
   const month = getMonthKey(record.date);
-  const remainingLog = removeRecord(log, record.id);
+  const remainingLog = log[month]?.[record.id] ? log : removeRecord(log, record.id);
   return { ...remainingLog, [month]: { ...remainingLog[month], [record.id]: record } };
 }
 

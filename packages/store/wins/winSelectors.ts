@@ -18,7 +18,7 @@ export const selectHasWins = (state: RootState) => Object.keys(selectWinLog(stat
 
 export const selectFeaturedWin = createSelector([selectWinLog, selectToday], getFeaturedWin);
 
-/** A win has no time of day, so within one date the last saved is first. */
+/** A win has no time of day, so within one date the last created is first. */
 function listWinsNewestFirst(wins: RecordMap<Win> = {}): Win[] {
   return Object.values(wins)
     .reverse()
