@@ -1,5 +1,9 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { type Settings, settingsSchema } from "@ringlet/domain/settings/settingsSchema";
+import {
+  MAX_DISMISSED_TIP_COUNT,
+  type Settings,
+  settingsSchema,
+} from "@ringlet/domain/settings/settingsSchema";
 
 export const settingsSlice = createSlice({
   name: "settings",
@@ -9,7 +13,9 @@ export const settingsSlice = createSlice({
       return settingsSchema.parse({ ...settings, ...changes });
     },
     tipDismissed(settings, { payload: tipId }: PayloadAction<string>) {
-      if (!settings.tipsDismissed.includes(tipId)) settings.tipsDismissed.push(tipId);
+      const tipIds = new Set([...settings.tipsDismissed, tipId]);
+      // An imported list can be full, and a longer one would fail the next load.
+      settings.tipsDismissed = [...tipIds].slice(-MAX_DISMISSED_TIP_COUNT);
     },
   },
 });
