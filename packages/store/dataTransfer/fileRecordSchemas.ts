@@ -12,10 +12,16 @@ import { roomSchema } from "@ringlet/domain/rooms/roomSchema";
 import { roomTaskSchema } from "@ringlet/domain/rooms/roomTaskSchema";
 import { trackerSchema, trackerStepSchema } from "@ringlet/domain/trackers/trackerSchema";
 import { winSchema } from "@ringlet/domain/wins/winSchema";
-import type { z } from "zod";
+import { z } from "zod";
 import { createFileSessionSchema } from "./fileSessionSchema";
 
 const lastDoneAtSchema = dateTimeSchema.nullable().default(null);
+
+/** A sum of deltas can have floating-point error, as in 0.30000000000000004. */
+const trackerTotalSchema = z
+  .number()
+  .transform((total) => Number(total.toFixed(5)))
+  .pipe(trackerStepSchema.shape.delta.min(0));
 
 /** The schema of each array's elements: the stored record's, with more fields optional. */
 export function createFileRecordSchemas(exportedAt: string) {
@@ -36,7 +42,7 @@ export function createFileRecordSchemas(exportedAt: string) {
     completions: completionSchema.extend({ itemId: idSchema, date: localDateSchema }),
     focusSessions: createFileSessionSchema(exportedAt),
     wins: winSchema,
-    trackers: trackerSchema.extend({ current: trackerStepSchema.shape.delta.min(0).optional() }),
+    trackers: trackerSchema.extend({ current: trackerTotalSchema.optional() }),
     trackerSteps: trackerStepSchema
       .partial({ date: true })
       .transform((step) => ({ ...step, date: step.date ?? toLocalDate(step.at) })),

@@ -69,6 +69,7 @@ test.each([
   ["habits[0].perDay", "invalid", { habits: [{ ...habit, perDay: 21 }] }],
   ["habits[0].kind", "invalid", { habits: [{ ...habit, kind: "goal" }] }],
   ["habits[0].name", "missing", { habits: [{ ...habit, name: undefined }] }],
+  ["trackers[0].current", "invalid", { trackers: [{ ...tracker, current: 12.345 }] }],
   ["settings.look", "invalid", { settings: { look: "neon" } }],
   ["focusSessions[0].endAt", "invalid", { focusSessions: [{ ...session, endAt: null }] }],
   ["focusSessions[0].endAt", "invalid", { focusSessions: [{ ...session, pausedMs: 1e9 }] }],

@@ -49,6 +49,8 @@ test.each([
   [12.5, [12.5]],
   [40.1, [12.5, 27.6]],
   [0, [12.5, -12.5]],
+  [12.5 + 0.1 + 0.2, [12.5, 0.3]],
+  [0.3 - 0.1 - 0.2, [12.5, -12.5]],
 ])("a tracker with current %d has the steps %j", async (current, expectedDeltas) => {
   const { data } = await openExport({ trackers: [{ ...tracker, current }] });
 
@@ -65,6 +67,12 @@ test("a goal can name a supporting habit that was deleted", async () => {
   const { data } = await openExport({ goals: [{ ...goal, supportingHabitIds: ["deleted"] }] });
 
   expect(data.items["goal-1"]).toMatchObject({ supportingHabitIds: ["deleted"] });
+});
+
+test("tipsDismissed can hold a string that is not an id", async () => {
+  const { data } = await openExport({ settings: { tipsDismissed: ["home.goals"] } });
+
+  expect(data.settings.tipsDismissed).toEqual(["home.goals"]);
 });
 
 describe("omittedPaths", () => {
