@@ -66,6 +66,16 @@ test("three deep tasks are due when they are enabled again years later", async (
   expect(selectRoomFreshness(store.getState(), room.id)?.dueCount).toBe(3);
 });
 
+test("an archived deep task is not one of the tasks that become due", async () => {
+  const archivedTask = { ...deepTask, id: "archived", everyDays: 10, archived: true };
+  const items = [archivedTask, deepTask].map((task) => ({ ...task, enabled: false }));
+  const { store } = await openTestStore({ data: { rooms: [room], items } });
+
+  store.dispatch(enableDeepTasks(room.id, "moderate"));
+
+  expect(selectRoomFreshness(store.getState(), room.id)?.dueCount).toBe(1);
+});
+
 test("disabling deep tasks leaves a custom task enabled", async () => {
   const { store } = await openTestStore({ data: { rooms: [room] } });
   store.dispatch(createRoomTask(room.id, draft));

@@ -27,8 +27,12 @@ export function enableDeepTasks(roomId: string, condition: RoomCondition): AppTh
     const existingTasks = selectDeepTasks(getState(), roomId);
     const tasks =
       existingTasks.length > 0 ? existingTasks : createChecklistTasks(room, "deep", services);
-    const staggeredTasks = staggerTasks(tasks, condition, dispatch(refreshToday()));
-    dispatch(saveItems(staggeredTasks.map((task) => ({ ...task, enabled: true }))));
+    const archivedTasks = tasks.filter(({ archived }) => archived);
+    const unarchivedTasks = tasks.filter(({ archived }) => !archived);
+    const staggeredTasks = staggerTasks(unarchivedTasks, condition, dispatch(refreshToday()));
+    dispatch(
+      saveItems([...staggeredTasks, ...archivedTasks].map((task) => ({ ...task, enabled: true }))),
+    );
   };
 }
 
