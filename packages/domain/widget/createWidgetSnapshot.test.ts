@@ -49,6 +49,15 @@ test("covers the 7 dates after today with every item pending", () => {
   );
 });
 
+test("excludes a daily habit that is on track, as Today's total does", () => {
+  // The counts date from before `perDay` was lowered to 1.
+  const completions = buildCompletions({ "habit-1": { "2027-10-12": 2, "2027-10-13": 2 } });
+
+  const { days } = buildWidgetSnapshot({ items: [buildHabit()], completions });
+
+  expect(days[0]?.items).toEqual([]);
+});
+
 test("lists done items last", () => {
   const completions = buildCompletions({ "habit-1": { [TODAY]: 1 } });
   const { days } = buildWidgetSnapshot({ ...WIDGET_DATA, completions });

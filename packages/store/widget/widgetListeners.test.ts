@@ -56,6 +56,16 @@ test.each(["inactive", "background"] as const)("the %s state ends the debounce",
   expect(widgetBridge.snapshot?.days[0]?.doneCount).toBe(2);
 });
 
+test("a change in the background is published without a debounce", async () => {
+  const { store, widgetBridge, lifecycle } = await openUnlockedStore();
+  lifecycle.emitChange("background");
+
+  store.dispatch(saveCheckIn({ date: TODAY, mood: 5 }));
+  await vi.advanceTimersByTimeAsync(0);
+
+  expect(widgetBridge.snapshot?.days[0]?.mood).toBe(5);
+});
+
 test.each([
   ["a check-in", saveCheckIn({ date: TODAY, mood: 5 }), { mood: 5 }],
   ["an archived item", archiveItem("habit-1"), { totalCount: 2 }],

@@ -1,6 +1,7 @@
 import { createAction, isAnyOf } from "@reduxjs/toolkit";
 import { lockSettingChanged } from "../appLock/appLockSlice";
 import { isForegroundAction, lifecycleChanged, storeOpened } from "../lifecycleActions";
+import { selectIsForeground } from "../lifecycleSlice";
 import { createSerialQueue } from "../serialQueue";
 import type { StartListening } from "../storeTypes";
 import { userDataReplaced } from "../userData";
@@ -24,10 +25,10 @@ export function addWidgetListeners(startListening: StartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
       requiresImmediateSync(action) || hasWidgetSourceChanged(state, previousState),
-    effect: async (action, { cancelActiveListeners, condition, dispatch }) => {
+    effect: async (action, { cancelActiveListeners, condition, dispatch, getState }) => {
       cancelActiveListeners();
-      // A suspended app runs no timer, so leaving the foreground ends the debounce early.
-      if (!requiresImmediateSync(action)) {
+      // A suspended app runs no timer, so the debounce lasts only while in the foreground.
+      if (selectIsForeground(getState()) && !requiresImmediateSync(action)) {
         await condition(lifecycleChanged.match, WIDGET_DEBOUNCE_MS);
       }
       await enqueueTask(() => dispatch(synchronizeWidget()));
