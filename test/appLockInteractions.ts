@@ -5,6 +5,8 @@ import { pressButton } from "./interactions";
 import type { LaunchOptions } from "./launchOptions";
 import { renderApp } from "./renderApp";
 
+export const LOCKED_TITLE = "Ringlet is locked";
+
 export async function enterPin(pin: string) {
   for (const digit of pin) await pressButton(digit);
   await pressButton("Continue");

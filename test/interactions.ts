@@ -14,6 +14,18 @@ export async function flushPendingWork() {
   await advanceTime(FRAME_DURATION_MS);
 }
 
+export function getButton(name: Name) {
+  return screen.getByRole("button", { name });
+}
+
+export function getHeading(name: Name) {
+  return screen.getByRole("heading", { name });
+}
+
+export function listRingLabels(): string[] {
+  return screen.queryAllByRole("checkbox").map(({ props }) => props.accessibilityLabel);
+}
+
 export async function pressControl(role: string, name: Name) {
   await fireEventAsync(screen.getByRole(role, { name }), "press");
 }
@@ -24,7 +36,7 @@ export async function pressButton(name: Name) {
 
 /** Both presses arrive before the screen has rendered again. */
 export async function pressButtonTwice(name: Name) {
-  const button = screen.getByRole("button", { name });
+  const button = getButton(name);
   await act(async () => {
     fireEvent.press(button);
     fireEvent.press(button);

@@ -12,6 +12,7 @@ import { ONBOARDING_SCREENS } from "./onboardingScreens";
 import { RECURRING_ITEM_SCREENS } from "./recurringItemScreens";
 import { REMINDER_SCREENS } from "./reminderScreens";
 import { ROOM_SCREENS } from "./roomScreens";
+import { SUPPORT_SCREENS } from "./supportScreens";
 import { TRACKER_SCREENS } from "./trackerScreens";
 import { WIN_SCREENS } from "./winScreens";
 import { YEAR_SCREENS } from "./yearScreens";
@@ -31,6 +32,7 @@ export const SCREENS = [
   ...RECURRING_ITEM_SCREENS,
   ...REMINDER_SCREENS,
   ...ROOM_SCREENS,
+  ...SUPPORT_SCREENS,
   ...TRACKER_SCREENS,
   ...WIN_SCREENS,
   ...YEAR_SCREENS,

@@ -1,21 +1,5 @@
 import { advanceToStep } from "../support/onboardingSteps";
-import type { PreviewApp } from "../support/PreviewApp";
 import type { ScreenDefinition } from "../support/screenDefinition";
-
-async function openSupport(app: PreviewApp) {
-  await app.openSettings();
-  await app.pressButton(/^Support, /);
-}
-
-async function openRegionPicker(app: PreviewApp) {
-  await openSupport(app);
-  await app.pressButton(/^Region, /);
-}
-
-async function openSupportRegion(app: PreviewApp, regionName: string) {
-  await openRegionPicker(app);
-  await app.pressControl("radio", regionName);
-}
 
 export const ONBOARDING_SCREENS: ScreenDefinition[] = [
   { name: "onboarding-welcome", isFreshInstall: true, open: async () => {} },
@@ -53,8 +37,4 @@ export const ONBOARDING_SCREENS: ScreenDefinition[] = [
       await app.pressControl("checkbox", "Water a plant");
     },
   },
-  { name: "support", open: openSupport },
-  { name: "support-region-picker", open: openRegionPicker },
-  { name: "support-japan", open: (app) => openSupportRegion(app, "Japan") },
-  { name: "support-worldwide", open: (app) => openSupportRegion(app, "Somewhere else") },
 ];

@@ -1,6 +1,7 @@
 import { TEST_PIN } from "@ringlet/test/appLockBuilders";
 import {
   enterPin,
+  LOCKED_TITLE,
   listHeadings,
   renderLockedApp,
   renderUnlockedApp,
@@ -12,8 +13,6 @@ import { enterText, flushPendingWork, openSection, pressButton } from "@ringlet/
 import { buildReminderSettings } from "@ringlet/test/reminderBuilders";
 import { renderApp } from "@ringlet/test/renderApp";
 import { act, screen } from "@testing-library/react-native";
-
-const LOCKED_TITLE = "Ringlet is locked";
 
 const getTitle = () => listHeadings()[0];
 

@@ -1,6 +1,7 @@
 import { TEST_PIN } from "@ringlet/test/appLockBuilders";
 import {
   enterPin,
+  LOCKED_TITLE,
   listHeadings,
   renderLockedApp,
   renderUnlockedApp,
@@ -21,7 +22,6 @@ import { pressHardwareBack, recordAnnouncements } from "@ringlet/test/systemInte
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { BackHandler, Keyboard, Modal, Platform } from "react-native";
 
-const LOCKED_TITLE = "Ringlet is locked";
 const LOCK_SCREEN_TEXTS = [
   LOCKED_TITLE,
   "Enter your PIN to carry on.",

@@ -4,6 +4,7 @@ import { buildLockSecrets, TEST_PIN, WRONG_PIN } from "@ringlet/test/appLockBuil
 import { createFakeDeviceAuthentication } from "@ringlet/test/appLockFakes";
 import {
   enterPin,
+  LOCKED_TITLE,
   listHeadings,
   renderLockedApp,
   renderUnlockedApp,
@@ -12,7 +13,6 @@ import { createFaultyStorage } from "@ringlet/test/createFaultyStorage";
 import { advanceTime, pressButton, pressButtonTwice } from "@ringlet/test/interactions";
 import { screen } from "@testing-library/react-native";
 
-const LOCKED_TITLE = "Ringlet is locked";
 const ONBOARDING_TITLE = "Welcome to Ringlet";
 
 async function confirmDeletion() {
@@ -164,7 +164,7 @@ describe("Forgot PIN", () => {
     expect(labels).toEqual(["Back to the keypad", "Delete all data"]);
   });
 
-  test("deletes the data and lifts the lock", async () => {
+  test("deletes the data and disables the lock", async () => {
     const app = await renderLockedApp();
     await pressButton("Forgot PIN");
 

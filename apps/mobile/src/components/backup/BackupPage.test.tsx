@@ -75,7 +75,7 @@ test("a double tap makes one backup", async () => {
   expect(await services.backupStore.list()).toHaveLength(1);
 });
 
-test("an upload that outlasts a visit to the page appears in the next visit's list", async () => {
+test("an upload that finishes after the page is reopened is listed", async () => {
   const { services } = await renderBackupPage();
   services.backupStore.setMode("slow");
   await pressButton("Back up now");
@@ -94,7 +94,7 @@ test("the page says when backups are encrypted", async () => {
   expect(screen.getByText("On: exports and backups are encrypted")).toBeOnTheScreen();
 });
 
-test("the encryption row opens the passphrase page", async () => {
+test("the passphrase row opens the passphrase page", async () => {
   await renderBackupPage();
 
   await pressButton(/^Passphrase, Off/);

@@ -4,6 +4,7 @@ import { listAllRecords } from "@ringlet/domain/records/monthlyLog";
 import { buildFast, buildFastData } from "@ringlet/test/fastBuilders";
 import {
   advanceTime,
+  getButton,
   openRootTab,
   openSection,
   pickDateTime,
@@ -16,8 +17,6 @@ import { screen } from "@testing-library/react-native";
 const endedFast = buildFast("2027-10-11T20:00:30", "2027-10-12T08:00:30");
 const openFast = buildFast("2027-10-14T07:30", null);
 const expiredFast = buildFast("2027-10-01T20:00", null);
-
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
 
 async function openFasting(...fasts: Fast[]) {
   const app = await renderApp({ data: buildFastData(...fasts) });

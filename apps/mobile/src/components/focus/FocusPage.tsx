@@ -13,13 +13,14 @@ import { ScrollContent } from "../common/layout/ScrollContent";
 import { StackHeader } from "../common/layout/StackHeader";
 import { ListRow } from "../common/lists/ListRow";
 import { RowGroup } from "../common/lists/RowGroup";
-import { FocusReminderSwitch } from "../common/reminders/FocusReminderSwitch";
+import { FocusReminderCard } from "../common/reminders/FocusReminderCard";
+import { PermissionBanner } from "../common/reminders/PermissionBanner";
 import { ActiveTimer } from "./ActiveTimer";
 import { FocusTotalsCard } from "./FocusTotalsCard";
 import { IdleTimer } from "./IdleTimer";
 
 export function FocusPage({ navigation }: PageProps<"Focus">) {
-  const { t } = useTranslation("focus");
+  const { t } = useTranslation(["focus", "reminders"]);
   const dispatch = useAppDispatch();
   const activeSession = useAppSelector(selectActiveSession);
   // Shared by both timers, because Start and Stop replace each other at the same position.
@@ -53,7 +54,8 @@ export function FocusPage({ navigation }: PageProps<"Focus">) {
             onPress={() => navigation.navigate("FocusHistory")}
           />
         </RowGroup>
-        <FocusReminderSwitch />
+        <PermissionBanner />
+        <FocusReminderCard title={t("reminders:focus.title")} hue={SECTION_APPEARANCE.focus.hue} />
       </ScrollContent>
     </Screen>
   );

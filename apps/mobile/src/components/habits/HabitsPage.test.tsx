@@ -1,6 +1,12 @@
 import type { Habit } from "@ringlet/domain/habits/habitSchema";
 import { buildHabit } from "@ringlet/test/builders";
-import { fireEventAsync, openSection, pressButton, pressControl } from "@ringlet/test/interactions";
+import {
+  fireEventAsync,
+  listRingLabels,
+  openSection,
+  pressButton,
+  pressControl,
+} from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
 import { screen } from "@testing-library/react-native";
 
@@ -12,7 +18,7 @@ async function openHabits(items: Habit[]) {
 
 async function listTodayNamesAfterRestart(app: Awaited<ReturnType<typeof renderApp>>) {
   await app.restartApp();
-  return screen.getAllByRole("checkbox").map(({ props }) => props.accessibilityLabel);
+  return listRingLabels();
 }
 
 test("a habit that is not due today can be completed", async () => {

@@ -1,6 +1,8 @@
 import { buildIdeaHabit } from "@ringlet/test/ideaBuilders";
 import {
   enterText,
+  getButton,
+  getHeading,
   openRootTab,
   openSection,
   pressButton,
@@ -12,9 +14,6 @@ import { renderApp } from "@ringlet/test/renderApp";
 import { screen } from "@testing-library/react-native";
 
 const RESULT_TEST_ID = "idea-search-result-name";
-
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
-const getHeading = (name: string) => screen.getByRole("heading", { name });
 
 async function openIdeas(options?: LaunchOptions) {
   const app = await renderApp(options);

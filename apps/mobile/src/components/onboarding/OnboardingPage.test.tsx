@@ -1,6 +1,7 @@
 import { createMemoryStorage } from "@ringlet/dev/fakes/createMemoryStorage";
 import { EASY_START_IDEAS } from "@ringlet/ideas/starterPacks";
 import {
+  getHeading,
   openRootTab,
   openSettings,
   pressButton,
@@ -8,8 +9,9 @@ import {
   pressControl,
 } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
-import { act, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { pressHardwareBack } from "@ringlet/test/systemInteractions";
+import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 const STEP_TITLES = [
   "Welcome to Ringlet",
@@ -18,8 +20,6 @@ const STEP_TITLES = [
   "Pick your look",
   "Start small",
 ];
-
-const getHeading = (name: string) => screen.getByRole("heading", { name });
 
 async function advanceToStep(title: string) {
   for (let index = 0; index < STEP_TITLES.indexOf(title); index++) await pressButton("Next");
@@ -108,7 +108,7 @@ if (Platform.OS === "android") {
   test("the hardware back button opens the previous step", async () => {
     await renderFreshInstall("For your eyes only");
 
-    await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+    await pressHardwareBack();
 
     expect(getHeading("Grow at your own pace")).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { buildChore, buildCompletions, buildPerson } from "@ringlet/test/builders";
 import {
   enterText,
+  getButton,
   openRootTab,
   openSection,
   pickDateTime,
@@ -12,8 +13,6 @@ import { renderApp } from "@ringlet/test/renderApp";
 import { screen } from "@testing-library/react-native";
 
 const chore = buildChore();
-
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
 
 async function openList(data = {}) {
   const app = await renderApp({ data });

@@ -15,7 +15,7 @@ import { Screen } from "../common/layout/Screen";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { StackHeader } from "../common/layout/StackHeader";
 import { GroupedList, type ListSection } from "../common/lists/GroupedList";
-import { FocusReminderCard } from "../common/reminders/FocusReminderSwitch";
+import { FocusReminderCard } from "../common/reminders/FocusReminderCard";
 import { PermissionBanner } from "../common/reminders/PermissionBanner";
 import { ItemReminderRow } from "./ItemReminderRow";
 import { SectionReminderCard } from "./SectionReminderCard";

@@ -1,6 +1,8 @@
 import { buildRoom, buildRoomTask } from "@ringlet/test/builders";
 import {
   enterText,
+  getButton,
+  listRingLabels,
   openRootTab,
   openSection,
   pickDateTime,
@@ -13,10 +15,6 @@ import { screen } from "@testing-library/react-native";
 
 const DEEP_TASKS_SWITCH = /^Add deep-clean extras/;
 const dueTask = buildRoomTask({ everyDays: 7, initialDoneDate: "2027-10-07" });
-
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
-const listRingLabels = () =>
-  screen.queryAllByRole("checkbox").map(({ props }) => props.accessibilityLabel);
 
 async function openNewRoomEditor() {
   const app = await renderApp();

@@ -26,7 +26,7 @@ export function RegionPicker({ value, onChange }: RegionPickerProps) {
   const { t } = useTranslation("support");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function selectRegion(region: SupportRegion | null) {
+  function handleSelectRegion(region: SupportRegion | null) {
     onChange(region);
     setIsSheetOpen(false);
   }
@@ -51,7 +51,7 @@ export function RegionPicker({ value, onChange }: RegionPickerProps) {
                   type="radio"
                   title={describeSupportRegion(region)}
                   isSelected={region === value}
-                  onPress={() => selectRegion(region)}
+                  onPress={() => handleSelectRegion(region)}
                 />
               ))}
             </RowGroup>

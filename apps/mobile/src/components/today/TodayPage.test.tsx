@@ -8,6 +8,7 @@ import {
 import { TEST_DEVICE_SETTINGS } from "@ringlet/test/createTestServices";
 import {
   advanceTime,
+  listRingLabels,
   openRootTab,
   pressButton,
   pressControl,
@@ -26,8 +27,6 @@ const waterHabit = buildHabit({
 });
 
 const getRing = (name) => screen.getByRole("checkbox", { name });
-const listRingLabels = () =>
-  screen.queryAllByRole("checkbox").map(({ props }) => props.accessibilityLabel);
 
 async function leaveAndReturn() {
   await openRootTab("Home");

@@ -3,8 +3,8 @@ import { selectIsPermissionDenied } from "@ringlet/store/reminders/reminderSelec
 import Bell from "lucide-react-native/icons/bell";
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../../hooks/storeHooks";
+import { announceMessage } from "../display/useAnnouncement";
 import { SwitchRow } from "../lists/SwitchRow";
 
 /** A switch that turns on only with notification permission. Show a `PermissionBanner` near it. */
@@ -16,7 +16,7 @@ export function ReminderSwitch({ isOn, onChange, ...content }: ComponentProps<ty
 
   async function handleChange(isRequestedOn: boolean) {
     if (isRequestedOn && !(await dispatch(requestReminderPermission()))) {
-      AccessibilityInfo.announceForAccessibility(t("permission.denied"));
+      announceMessage(t("permission.denied"));
       return;
     }
     onChange(isRequestedOn);
