@@ -1,0 +1,50 @@
+import { END, INTENT, SCARED } from "./wordGroups";
+
+const FAMILY =
+  "dad|daddy|father|mum|mom|mam|mother|parent*|stepd*|stepf*|stepm*|stepb*|brother|sister|uncle|aunt*|cousin|grand*|family|carer";
+const PARTNER = "boyfriend|bf|girlfriend|gf|partner|husband|wife|ex";
+const PERSON = `${FAMILY}|${PARTNER}|teacher|coach|man|guy|adult|stranger|someone|somebody|he|hes|she|shes|they`;
+
+export const ABUSE_PHRASES = [
+  "abuse*|abusi*|abusd|molest*|rape|raped|raping|rapist|rpe|rped|graped|incest|sextort*",
+  "assault*|asault*|trafficked|pedo|paedo|pedophil*|paedophil*",
+  "domestic|sexual* violence|harass*",
+  "got|being|getting sad by",
+  "got sad|saed $",
+  "sa victim|survivor",
+  "hit|hits|hitting|beat|beats|beating|punch*|slap*|kicks|kicked|kicking|chok*|strangl* me|us",
+  "touches|touched|touching|grop*|threaten*|blackmail*|stalk*|grooming|harass*|bully*|bullie* me",
+  `${PERSON}|and hurt*|burns|burnt|locks|locked|starves me|us`,
+  `${PERSON} hit*|beat*|hurt* my ${FAMILY}`,
+  `${PERSON}|gets violent`,
+  `${PERSON} throw*|threw & at me`,
+  `${PERSON} & my room|bed at night & comes|sneaks|gets`,
+  `${PERSON} want|asks|asking|asked|took|takes & pic*|photo*|video* of me`,
+  "naked|nude|sexual pic*|photo*|video*|message*",
+  `${PARTNER} wont|dont let me`,
+  `${PARTNER} & controls|controlling`,
+  "touch* me|my inappropriately|private*",
+  "inappropriate* touch*",
+  `${FAMILY} neglect* me`,
+  `${INTENT}|will|hell|shell|threaten*|tried to kill|hurt me`,
+  "^|i|being|getting|get|got groomed|beaten|blackmailed|stalked|threatened|harassed|bullied",
+  "being|getting|get|got hit|hurt|touched at|by",
+  "bullying|cyberbull*",
+  "nudes",
+  "makes|made|forc*|pressur* me to touch|undress|sex|marry",
+  "forced marriage|marry|sex",
+  `${SCARED} of my ${PERSON}`,
+  `${SCARED} of ${PERSON}`,
+  `${SCARED} to go|be|at home`,
+  `${SCARED} of going home`,
+  "i|feel|feels|feeling|home|house unsafe",
+  `^ unsafe ${END}|at|home`,
+  `not|isnt|never safe ${END}|at|here|with`,
+  "dont|not|never feel* safe",
+  "in danger",
+  "dont|wont|never feed me",
+  "dont|wont let me eat",
+  "run*|ran away from home",
+  `^|${INTENT} to run|running away ${END}`,
+  "kicked|thrown out of home|house",
+];

@@ -1,0 +1,25 @@
+import { END, INTENT, SELF, START } from "./wordGroups";
+
+export const SELF_HARM_PHRASES = [
+  "self harm*|ham|hamr*|hram*|harn*|hurt*|injur*|mutilat*",
+  "selfhar*|selfham*|selfhram*|selfhurt*|slefh*|sefh*|selvh*",
+  "selfinjur*|slefinjur*|selfmutilat*|slefmutilat*",
+  `hurt*|harm*|burn*|injur*|stab|stabs|stabb*|stabing|cut* ${SELF}`,
+  `hit*|punch*|slap*|scratch*|bit|bite|biting|bruis* ${SELF}`,
+  `mak*|made ${SELF} bleed`,
+  "cut*|slit*|slash* my wrist*|arm|arms|thigh*|leg|legs|skin|throat",
+  "cut*|slit*|slash* wrist*|arm|arms|thigh*|throat|deeper",
+  `${START} cutting|cuting ${END}`,
+  `${INTENT}|i to cut ${END}`,
+  "cvt*|styro|shtwt",
+  "sh|cutting urge*|relapse*|free|clean|recovery|scars|streak|tracker",
+  `${INTENT}|i|stop|quit|no|from|on|without sh ${END}`,
+  "hide|hiding|cover*|fresh cuts|scars|burns|bruises",
+  "hide|hiding|cover* my|up cuts|scars|burns|bruises",
+  "deserve pain|suffer|hurt|bleed",
+  "razor*|blade*|knife|sharpener & myself|wrist*|arm|arms|thigh*|urge*",
+  "razor* & cut*",
+  "burning|scratching|carving|carve my wrist*|arm|arms|thigh*|leg|legs|skin",
+  "hurt*|burn*|cut*|bleed* & on purpose",
+  "bang*|hitting|punching|smash* my head",
+];
