@@ -6,6 +6,11 @@ import { GENERIC_WORDS } from "./search/wordClasses";
 
 const INTEGER = /^\d+$/;
 
+const GOAL_IDEA_TEXTS = GOAL_IDEAS.map((idea) => ({
+  idea,
+  text: `${idea.name} ${idea.keywords.join(" ")}`.toLowerCase().replaceAll("’", ""),
+}));
+
 /**
  * Returns the idea that `goal` was created from, or else the closest idea whose name and keywords
  * contain every topic word of its title. It is stricter than search, because the result is shown
@@ -20,17 +25,13 @@ export function findMatchingGoalIdea(
   const topicWords = titleWords.filter((word) => !GENERIC_WORDS.has(word) && !INTEGER.test(word));
   if (topicWords.length === 0) return undefined;
 
-  const countMatches = (idea: GoalIdea) =>
-    listIdeaWords(idea).filter((word) => titleWords.includes(word)).length;
-  return GOAL_IDEAS.filter((idea) => topicWords.every((word) => listIdeaWords(idea).includes(word)))
-    .sort((left, right) => countMatches(right) - countMatches(left))
-    .at(0);
-}
-
-const ideaWordsCache = new Map<string, string[]>();
-
-function listIdeaWords({ id, name, keywords }: GoalIdea): string[] {
-  const words = ideaWordsCache.get(id) ?? splitContentWords([name, ...keywords].join(" "));
-  ideaWordsCache.set(id, words);
-  return words;
+  // The substring test rejects most ideas, so only the remaining texts are split into words.
+  return GOAL_IDEA_TEXTS.filter(({ text }) => topicWords.every((word) => text.includes(word)))
+    .map(({ idea, text }) => ({
+      idea,
+      matchedWords: splitContentWords(text).filter((word) => titleWords.includes(word)),
+    }))
+    .filter(({ matchedWords }) => topicWords.every((word) => matchedWords.includes(word)))
+    .sort((left, right) => right.matchedWords.length - left.matchedWords.length)
+    .at(0)?.idea;
 }

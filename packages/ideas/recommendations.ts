@@ -32,7 +32,7 @@ export function getIdeaRecommendations(
   const ideas = rankIdeas(kind, date).filter(({ id }) => !addedIdeaIds.has(id));
   const generalIdeas = ideas.filter(({ id }) => !SITUATIONAL_IDEA_IDS.includes(id));
 
-  const goalCandidates = listGoalCandidates(ideas, items);
+  const goalCandidates = kind === "habit" ? listGoalCandidates(ideas, items) : [];
   const easyCandidates = generalIdeas
     .filter(isEasyStart)
     .map((idea): IdeaRecommendation => ({ idea, reason: "easyStart" }));
