@@ -12,5 +12,27 @@ test("a long query becomes a valid habit name", () => {
 });
 
 test("truncation does not split a surrogate pair", () => {
-  expect(createNameFromQuery(`a${"🎉".repeat(40)}`)).toBe(`a${"🎉".repeat(29)}`);
+  expect(createNameFromQuery(`A${"🎉".repeat(40)}`)).toBe(`A${"🎉".repeat(29)}`);
 });
+
+test("the first letter is capitalised", () => {
+  expect(createNameFromQuery("stop biting nails")).toBe("Stop biting nails");
+});
+
+test("a first word with a capital is unchanged", () => {
+  expect(createNameFromQuery("iPad off by nine")).toBe("iPad off by nine");
+});
+
+test.each(["i want to", "I’d like to", "how do i", "help me", "remind me to"])(
+  "the request prefix %j is removed",
+  (prefix) => {
+    expect(createNameFromQuery(`${prefix} learn Korean`)).toBe("Learn Korean");
+  },
+);
+
+test.each(["I want to", "I don’t want to be late", "Help me with maths", "Need tomatoes"])(
+  "%j has no removable prefix",
+  (query) => {
+    expect(createNameFromQuery(query)).toBe(query);
+  },
+);

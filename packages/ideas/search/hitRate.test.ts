@@ -4,11 +4,12 @@ import { isCrisisQuery } from "./isCrisisQuery";
 import batch1 from "./labelledQueries/batch1.json";
 import batch2 from "./labelledQueries/batch2.json";
 import batch3 from "./labelledQueries/batch3.json";
+import batch4 from "./labelledQueries/batch4.json";
 import heldOut from "./labelledQueries/heldOut.json";
 import { searchIdeas } from "./searchIdeas";
 
 // Each batch maps a query to the model-labelled ids of the entries that fit it.
-describe.each(Object.entries({ batch1, batch2, batch3, heldOut }))("%s", (_, batch) => {
+describe.each(Object.entries({ batch1, batch2, batch3, batch4, heldOut }))("%s", (_, batch) => {
   const labelledQueries = Object.entries<string[]>(batch);
 
   test("has a fitting entry in the first three results for at least 90% of queries", async ({

@@ -7,6 +7,7 @@ import { HARMLESS_PHRASES } from "./crisis/phrases/harmless";
 import { SELF_HARM_PHRASES } from "./crisis/phrases/selfHarm";
 import { SUICIDE_PHRASES } from "./crisis/phrases/suicide";
 import { SUPPORT_PHRASES } from "./crisis/phrases/support";
+import { removeRequestPrefix } from "./removeRequestPrefix";
 
 const CRISIS_PHRASES = [
   ...SUICIDE_PHRASES,
@@ -23,8 +24,9 @@ const HARMLESS_SEQUENCES = HARMLESS_PHRASES.map(parseSequence);
  * wording counts as a match.
  */
 export function isCrisisQuery(query: string): boolean {
-  const spellings = new Set([query.toLowerCase(), decodeAlgospeak(query)]);
-  return [...spellings].some(hasCrisisPhrase);
+  const text = query.toLowerCase();
+  const variants = new Set([text, decodeAlgospeak(text), removeRequestPrefix(text)]);
+  return [...variants].some(hasCrisisPhrase);
 }
 
 /** A phrase matches the start of `text` with `^`, and its end with `$`. */

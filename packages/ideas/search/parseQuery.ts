@@ -7,6 +7,7 @@ import { isGenericWord, joinTerms, listNgrams, splitContentWords } from "./terms
 
 const MAX_WORD_COUNT = 16;
 const PHRASE_WEIGHT = 1.3;
+const GAPPED_PHRASE_WEIGHT = 1;
 
 export type QueryWord = { interpretations: Interpretation[]; isTopic: boolean };
 
@@ -19,10 +20,14 @@ export function parseQuery(index: SearchIndex, query: string): QueryWord[] {
   }));
   const phrases = listNgrams(queryWords)
     .filter((ngram) => ngram.length > 1)
-    .map((ngram) => ({ ngram, interpretations: interpretPhrase(ngram) }));
+    .map((ngram) => ({ ngram, interpretations: interpretPhrase(ngram, PHRASE_WEIGHT) }));
+  const gappedPhrases = listSkipBigrams(queryWords).map((ngram) => ({
+    ngram,
+    interpretations: interpretPhrase(ngram, GAPPED_PHRASE_WEIGHT),
+  }));
 
   // A phrase is a further interpretation of each of its words.
-  for (const { ngram, interpretations } of phrases) {
+  for (const { ngram, interpretations } of [...phrases, ...gappedPhrases]) {
     for (const queryWord of ngram) queryWord.interpretations.push(...interpretations);
   }
   return queryWords;
@@ -43,14 +48,22 @@ function splitQueryWords(query: string): string[] {
   return splitWords(query.replaceAll(" ", ""));
 }
 
+/** Returns the pairs of words with one word between them: "make roblox game" has "make game". */
+function listSkipBigrams(queryWords: QueryWord[]): QueryWord[][] {
+  return queryWords.flatMap((firstWord, wordIndex) => {
+    const lastWord = queryWords[wordIndex + 2];
+    return lastWord ? [[firstWord, lastWord]] : [];
+  });
+}
+
 /** Only the last word of a phrase varies, which bounds the number of index lookups. */
-function interpretPhrase(queryWords: QueryWord[]): Interpretation[] {
+function interpretPhrase(queryWords: QueryWord[], phraseWeight: number): Interpretation[] {
   const leadingTerms = queryWords
     .slice(0, -1)
     .flatMap(({ interpretations }) => interpretations[0]?.terms[0] ?? []);
   const lastInterpretations = queryWords.at(-1)?.interpretations ?? [];
   return lastInterpretations.map(({ terms, weight }) => ({
     terms: terms.map((term) => joinTerms([...leadingTerms, term])),
-    weight: weight * PHRASE_WEIGHT,
+    weight: weight * phraseWeight,
   }));
 }

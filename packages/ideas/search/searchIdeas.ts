@@ -2,6 +2,7 @@ import { CATALOG_ENTRIES } from "../catalog";
 import type { CatalogEntry } from "../ideaSchema";
 import { hasExcludedTopic } from "./hasExcludedTopic";
 import { parseQuery } from "./parseQuery";
+import { removeRequestPrefix } from "./removeRequestPrefix";
 import { scoreEntries } from "./scoreEntries";
 import { buildSearchIndex, type SearchIndex } from "./searchIndex";
 
@@ -31,7 +32,7 @@ export function searchIdeas(
   const text = query.trim().slice(0, MAX_QUERY_LENGTH);
   if (text === "" || hasExcludedTopic(text)) return [];
   const index = getSearchIndex();
-  const scores = scoreEntries(index, parseQuery(index, text));
+  const scores = scoreEntries(index, parseQuery(index, removeRequestPrefix(text)));
   // The best score of any kind sets the threshold, so `kinds` never promotes a weak match.
   const minScore = Math.max(...scores.values()) * MIN_RELATIVE_SCORE;
   return [...scores]

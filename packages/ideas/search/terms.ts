@@ -9,7 +9,7 @@ const MAX_PHRASE_LENGTH = 4;
 const UNSTEMMED_WORDS = new Set(
   splitWords(`
     accounting anime animation business community evening expensive marketing memories mindful
-    mobility news organ parenting presentation presents production
+    mobility moved news organ parenting presentation presents production
   `),
 );
 

@@ -17,9 +17,8 @@ const SPACED_LETTERS = /\b[a-z]( [a-z]\b){2,}/g;
 const REPEATED_LETTER = /([a-z])\1{2,}/g;
 
 /** Reverses spellings that evade content filters: "k1ll", "s/h", "k m s", "⭐ving" and "dieee". */
-export function decodeAlgospeak(query: string): string {
-  return query
-    .toLowerCase()
+export function decodeAlgospeak(lowerCaseText: string): string {
+  return lowerCaseText
     .replace(MASKING_CHARACTER, "")
     .replace(SPACED_LETTERS, (match) => match.replaceAll(" ", ""))
     .replace(SYMBOL_BESIDE_LETTER, (match) =>
