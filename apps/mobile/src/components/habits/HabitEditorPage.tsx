@@ -3,6 +3,7 @@ import type { PageProps } from "../../navigation/routes";
 import { FormAppearanceField } from "../common/forms/AppearanceField";
 import { EditorScreen } from "../common/forms/EditorScreen";
 import { FormTextField } from "../common/forms/TextField";
+import { describeDraftLevel } from "../common/ideas/describeIdea";
 import { IdeasButton } from "../common/ideas/IdeasButton";
 import { HabitReminderField } from "./HabitReminderField";
 import { ScheduleFields } from "./ScheduleFields";
@@ -24,6 +25,7 @@ export function HabitEditorPage({ navigation, route }: PageProps<"HabitEditor">)
         control={form.control}
         name="name"
         label={t("editor.name")}
+        hint={describeDraftLevel(route.params?.draft)}
         placeholder={t("editor.namePlaceholder")}
       />
       <FormAppearanceField control={form.control} />

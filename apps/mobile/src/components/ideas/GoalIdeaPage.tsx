@@ -10,7 +10,7 @@ import type { PageProps } from "../../navigation/routes";
 import { ITEM_ICONS } from "../../theme/itemIcons";
 import { Button } from "../common/controls/Button";
 import { AppText } from "../common/display/AppText";
-import { describeIdea } from "../common/ideas/describeIdea";
+import { describeSupportingHabit } from "../common/ideas/describeIdea";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { ChoiceRow } from "../common/lists/ChoiceRow";
 import { RowGroup } from "../common/lists/RowGroup";
@@ -74,7 +74,7 @@ export function GoalIdeaPage({ route }: PageProps<"GoalIdea">) {
             subtitle={
               addedHabitIdeaIds.includes(habitIdea.id)
                 ? t("goal.existingHabit")
-                : describeIdea(habitIdea, formatters)
+                : describeSupportingHabit(habitIdea, formatters)
             }
             isSelected={draft.habitIdeaIds.includes(habitIdea.id)}
             onPress={() => toggleHabitIdea(habitIdea.id)}

@@ -2,11 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { getIdeaHue, getIdeaTitle } from "@ringlet/ideas/catalog";
 import type { Idea } from "@ringlet/ideas/ideaSchema";
 import { selectItemsByIdeaId } from "@ringlet/store/ideas/addedIdeas";
-import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useFormatters } from "../../hooks/useFormatters";
 import { ITEM_ICONS } from "../../theme/itemIcons";
-import { describeIdea } from "../common/ideas/describeIdea";
+import { describeAddedIdea, describeIdea } from "../common/ideas/describeIdea";
 import { IdeaListRow } from "../common/ideas/IdeaListRow";
 import { useOpenIdeaEditor } from "../common/ideas/useOpenIdeaEditor";
 
@@ -19,15 +18,13 @@ type IdeaRowProps = { idea: Idea; subtitle?: string; titleTestId?: string };
 
 /** The row opens the idea and its plus opens the editor. Once added, it opens the user's item. */
 export function IdeaRow({ idea, subtitle, titleTestId }: IdeaRowProps) {
-  const { t } = useTranslation("ideas");
   const navigation = useNavigation();
   const formatters = useFormatters();
   const openIdeaEditor = useOpenIdeaEditor();
   const addedItem = useAppSelector((state) => selectItemsByIdeaId(state)[idea.id]);
   const routeNames = ROUTE_NAMES[idea.kind];
   // The idea's schedule is not shown for an added item, whose own schedule may differ.
-  const addedSubtitle =
-    addedItem && t(`row.location.${addedItem.archived ? "archive" : idea.kind}`);
+  const addedSubtitle = addedItem && describeAddedIdea(idea, addedItem);
 
   return (
     <IdeaListRow

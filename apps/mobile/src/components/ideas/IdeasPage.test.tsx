@@ -100,7 +100,7 @@ describe("search", () => {
     ["habit", "Name"],
     ["goal", "Title"],
   ])("Create opens the %s editor with the query in %s", async (kind, fieldLabel) => {
-    await openSearch("Feed the axolotl");
+    await openSearch("i want to feed the axolotl");
 
     await pressButton(new RegExp(`^Create “Feed the axolotl”, As a ${kind}`));
 
@@ -113,13 +113,16 @@ describe("search", () => {
     expect(getHeading("Browse")).toBeOnTheScreen();
   });
 
-  test("a crisis query shows support instead of results and Create", async () => {
-    await openSearch("i want to kill myself");
+  test.each(["i want to kill myself", "make myself throw up", "my dad hits me"])(
+    "%j shows support instead of results and Create",
+    async (query) => {
+      await openSearch(query);
 
-    expect(getButton("More support")).toBeOnTheScreen();
-    expect(screen.queryByTestId(RESULT_TEST_ID)).toBeNull();
-    expect(screen.queryByText(/^Create/)).toBeNull();
-  });
+      expect(getButton("More support")).toBeOnTheScreen();
+      expect(screen.queryByTestId(RESULT_TEST_ID)).toBeNull();
+      expect(screen.queryByText(/^Create/)).toBeNull();
+    },
+  );
 });
 
 describe("adding", () => {
@@ -132,6 +135,28 @@ describe("adding", () => {
     expect(await readItems()).toMatchObject([
       { name: "Read two pages", cue: "In bed", sourceIdeaId: "h-read", ideaLevel: "easy" },
     ]);
+  });
+
+  test("the editor says which level of the idea its name is", async () => {
+    await openSearch("read a few pages");
+
+    await pressButton("Add Read a few pages");
+
+    expect(screen.getByText("The Easy level of “Read a few pages”")).toBeOnTheScreen();
+  });
+
+  test("an added idea shows the name of its habit", async () => {
+    await openSearch("read a few pages", { data: { items: [buildIdeaHabit("h-read", "easy")] } });
+
+    expect(screen.getByText("As “Read two pages”")).toBeOnTheScreen();
+  });
+
+  test("a goal idea shows the name that a supporting habit will have", async () => {
+    await openSearch("six books");
+
+    await pressButton(/^Read six books, /);
+
+    expect(screen.getByRole("checkbox", { name: /Starts as “Read two pages”/ })).toBeOnTheScreen();
   });
 
   test("Added opens the existing habit", async () => {

@@ -1,10 +1,13 @@
+import type { HabitDraft } from "@ringlet/domain/habits/habitSchema";
+import { getItemName, type Item } from "@ringlet/domain/items/itemSchema";
 import { describeDuration } from "@ringlet/i18n/describeDuration";
 import { describeSchedule } from "@ringlet/i18n/describeSchedule";
 import type { Formatters } from "@ringlet/i18n/formatters";
 import { i18n } from "@ringlet/i18n/i18n";
 import { joinDetails } from "@ringlet/i18n/joinDetails";
+import { findHabitIdea, getIdeaTitle } from "@ringlet/ideas/catalog";
 import { getWeeklyMinutes } from "@ringlet/ideas/habitLevels";
-import type { Collection, HabitLevel, Idea } from "@ringlet/ideas/ideaSchema";
+import type { Collection, HabitIdea, HabitLevel, Idea } from "@ringlet/ideas/ideaSchema";
 import type { IdeaRecommendation } from "@ringlet/ideas/recommendations";
 import { listCollectionIdeas } from "@ringlet/ideas/relatedIdeas";
 
@@ -53,6 +56,25 @@ export function describeHabitLevel(level: HabitLevel, formatters: Formatters): s
       ? t("habit.weeklyTimeUnderMinute")
       : t("habit.weeklyTime", { duration: describeDuration(Math.round(weeklyMinutes)) }),
   );
+}
+
+/** "Starts as “Read two pages” · 3 days a week". A goal creates the habit without its editor. */
+export function describeSupportingHabit({ easy }: HabitIdea, formatters: Formatters): string {
+  return joinDetails(t("habit.easyName", { name: easy.name }), describeSchedule(easy, formatters));
+}
+
+/** "The Easy level of “Read a few pages”", or undefined when `draft` is not from an idea. */
+export function describeDraftLevel(draft: Partial<HabitDraft> = {}): string | undefined {
+  const idea = findHabitIdea(draft.sourceIdeaId ?? null);
+  if (!idea || !draft.ideaLevel) return undefined;
+  return t("habit.draftLevel", { level: t(`levels.${draft.ideaLevel}`), title: idea.title });
+}
+
+/** "As “Read two pages”", or the location of `item` when it is archived or has the idea's title. */
+export function describeAddedIdea(idea: Idea, item: Item): string {
+  if (item.archived) return t("row.location.archive");
+  const name = getItemName(item);
+  return name === getIdeaTitle(idea) ? t(`row.location.${idea.kind}`) : t("row.addedAs", { name });
 }
 
 function describeIdeaDuration(idea: Idea): string {
