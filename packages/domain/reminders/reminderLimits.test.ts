@@ -1,5 +1,6 @@
 import { habitScheduleArbitrary, timestampArbitrary } from "@ringlet/test/arbitraries";
 import { buildChore, buildCompletions, buildHabit, buildPerson } from "@ringlet/test/builders";
+import { buildRunningSession } from "@ringlet/test/focusBuilders";
 import {
   buildCompletedHabits,
   buildScheduleSources,
@@ -7,8 +8,7 @@ import {
 } from "@ringlet/test/reminderBuilders";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { HOUR_MS, toDateTime, toLocalDate, toLocalTime, toTimestamp } from "../dates/localDate";
-import { focusSessionSchema } from "../focus/focusSessionSchema";
+import { toDateTime, toLocalDate, toLocalTime, toTimestamp } from "../dates/localDate";
 import { getReminderSchedule } from "./reminderSchedule";
 import { getTriggerDestination, getTriggerId } from "./reminderTrigger";
 
@@ -46,15 +46,7 @@ const stateArbitrary = fc
         buildPerson({ nickname: USER_TEXT }),
       ],
       completions: buildCompletions(Object.fromEntries(counts)),
-      activeSession: focusSessionSchema.parse({
-        id: USER_TEXT,
-        date,
-        kind: "focus",
-        state: "running",
-        startAt: toDateTime(now),
-        pausedMs: 0,
-        plannedDurationMs: HOUR_MS,
-      }),
+      activeSession: buildRunningSession(toDateTime(now), { id: USER_TEXT }),
     });
     const schedule = getReminderSchedule(sources, now);
     return { now, schedule, triggerIds: schedule.map((trigger) => getTriggerId(trigger, now)) };

@@ -1,13 +1,13 @@
 import { buildChore, buildCompletions, buildHabit, buildPerson } from "@ringlet/test/builders";
+import { buildRunningSession } from "@ringlet/test/focusBuilders";
 import {
   buildReminderSettings,
   buildScheduleSources,
   listOccurrences,
 } from "@ringlet/test/reminderBuilders";
 import { describe, expect, test } from "vitest";
-import { MINUTE_MS, toDateTime, toTimestamp } from "../dates/localDate";
+import { MINUTE_MS, toTimestamp } from "../dates/localDate";
 import { MONDAY_TO_FRIDAY_MASK } from "../dates/weekdays";
-import { focusSessionSchema } from "../focus/focusSessionSchema";
 import { createMonthlyLog } from "../records/monthlyLog";
 import { getReminderSchedule, type ScheduleSources } from "./reminderSchedule";
 
@@ -149,15 +149,7 @@ describe("reminders at the same minute", () => {
 
 describe("a focus session", () => {
   const settings = buildReminderSettings({ isFocusEndOn: true });
-  const activeSession = focusSessionSchema.parse({
-    id: "session-1",
-    date: TODAY,
-    kind: "focus",
-    state: "running",
-    startAt: toDateTime(NOW - 5 * MINUTE_MS),
-    pausedMs: 30_000,
-    plannedDurationMs: 25 * MINUTE_MS,
-  });
+  const activeSession = buildRunningSession(`${TODAY}T09:55`, { pausedMs: 30_000 });
 
   test("has a reminder at its planned end", () => {
     expect(getSchedule({ settings, activeSession })).toMatchObject([

@@ -1,6 +1,6 @@
 import { buildRoomTask } from "@ringlet/test/builders";
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { assert, expect, test } from "vitest";
 import { addDays } from "../dates/localDate";
 import { getItemStatus } from "../items/itemStatus";
 import { getFreshnessSummary } from "./freshness";
@@ -12,8 +12,15 @@ function buildTask(everyDays: number, elapsedDayCount: number) {
   return buildRoomTask({ everyDays, initialDoneDate: addDays(TODAY, -elapsedDayCount) });
 }
 
+function listStatuses(tasks: RoomTask[], date = TODAY) {
+  const statuses = tasks.map((task) => getItemStatus(task, {}, date));
+  return statuses.filter((status) => status.type === "interval");
+}
+
 function summarizeTasks(tasks: RoomTask[], date = TODAY) {
-  return getFreshnessSummary(tasks.map((task) => getItemStatus(task, {}, date)));
+  const summary = getFreshnessSummary(listStatuses(tasks, date));
+  assert(summary);
+  return summary;
 }
 
 // The elapsed count is negative after the device moves to a time zone with an earlier date.
@@ -53,7 +60,7 @@ test.each([{ enabled: false }, { archived: true }])("a task with %o is excluded"
 });
 
 test("the summary is null without an active task", () => {
-  expect(summarizeTasks([buildRoomTask({ enabled: false })])).toBeNull();
+  expect(getFreshnessSummary(listStatuses([buildRoomTask({ enabled: false })]))).toBeNull();
 });
 
 test("the percentage is an integer from 0 to 100", () => {

@@ -48,7 +48,9 @@ test("no task is due later in a dirty room than in a moderate one", () => {
   fc.assert(
     fc.property(tasksArbitrary, (tasks) => {
       const moderateDueDates = listDueDates(tasks, "moderate");
-      return listDueDates(tasks, "dirty").every((date, index) => date <= moderateDueDates[index]);
+      return listDueDates(tasks, "dirty").every(
+        (date, index) => date <= (moderateDueDates[index] ?? ""),
+      );
     }),
   );
 });

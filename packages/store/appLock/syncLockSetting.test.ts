@@ -32,14 +32,21 @@ test("the lock counts as on when its secret is unreadable", async () => {
   expect(selectIsLockOn(store.getState())).toBe(true);
 });
 
-test("the store follows each change of the setting", async () => {
+test("setPin turns the store's setting on", async () => {
   const { appLock, store } = await openSyncedStore();
   await appLock.loadConfig();
 
   await appLock.setPin(TEST_PIN);
+
   expect(selectIsLockOn(store.getState())).toBe(true);
+});
+
+test("disableLock turns the store's setting off", async () => {
+  const { appLock, store } = await openSyncedStore();
+  await appLock.setPin(TEST_PIN);
 
   await appLock.disableLock();
+
   expect(selectIsLockOn(store.getState())).toBe(false);
 });
 

@@ -1,3 +1,4 @@
+import { decodeJson } from "@ringlet/test/exportFiles";
 import { openTestStore } from "@ringlet/test/openTestStore";
 import { expect, test } from "vitest";
 import { setPassphrase } from "../dataTransfer/passphraseThunks";
@@ -26,7 +27,7 @@ test("with a passphrase, the uploaded file is encrypted", async () => {
 
   const { id, encrypted } = await store.dispatch(createBackup());
 
-  const file = JSON.parse(new TextDecoder().decode(await services.backupStore.download(id)));
+  const file = decodeJson(await services.backupStore.download(id));
   expect([encrypted, file.format]).toEqual([true, "ringlet-encrypted"]);
 });
 

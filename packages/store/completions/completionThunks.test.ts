@@ -1,10 +1,9 @@
 import { getCompletionCount, listDoneDates } from "@ringlet/domain/completions/completionLog";
-import { getFreshnessSummary } from "@ringlet/domain/rooms/freshness";
 import { buildCompletions, buildHabit, buildRoom, buildRoomTask } from "@ringlet/test/builders";
 import { openTestStore } from "@ringlet/test/openTestStore";
 import { afterEach, describe, expect, test, vi } from "vitest";
-import { selectItemStatus } from "../items/itemSelectors";
 import { itemsDeleted } from "../items/itemsSlice";
+import { selectRoomFreshness } from "../rooms/roomSelectors";
 import { selectToday } from "../today/todaySlice";
 import { selectCompletions } from "./completionSelectors";
 import {
@@ -113,6 +112,6 @@ describe("the date of a new count", () => {
     const state = store.getState();
     expect(selectToday(state)).toBe("2027-03-09");
     expect(listDoneDates(selectCompletions(state), task.id, "2027-03")).toEqual(["2027-03-10"]);
-    expect(getFreshnessSummary([selectItemStatus(state, task.id)])?.percent).toBe(100);
+    expect(selectRoomFreshness(state, task.roomId)?.percent).toBe(100);
   });
 });

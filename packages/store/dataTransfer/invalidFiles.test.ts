@@ -6,7 +6,7 @@ import {
   MINIMAL_DATA,
   openFileBytes,
 } from "@ringlet/test/exportFiles";
-import { expect, test, vi } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { MAX_FILE_SIZE_BYTES } from "./fileFormat";
 import { readPickedFile } from "./openImportFile";
 
@@ -34,13 +34,26 @@ test.each([
   await expect(openFileBytes(bytes)).rejects.toMatchObject({ issue });
 });
 
-test("a picked file over the size limit is rejected unread, and its copy is deleted", async () => {
-  const file = { sizeBytes: MAX_FILE_SIZE_BYTES + 1, readBytes: vi.fn(), deleteCopy: vi.fn() };
+describe("a picked file over the size limit", () => {
+  function buildOversizedFile() {
+    return { sizeBytes: MAX_FILE_SIZE_BYTES + 1, readBytes: vi.fn(), deleteCopy: vi.fn() };
+  }
 
-  await expect(readPickedFile(file)).rejects.toMatchObject({ issue: "tooLarge" });
+  test("is rejected before it is read", async () => {
+    const file = buildOversizedFile();
 
-  expect(file.readBytes).not.toHaveBeenCalled();
-  expect(file.deleteCopy).toHaveBeenCalledOnce();
+    await expect(readPickedFile(file)).rejects.toMatchObject({ issue: "tooLarge" });
+
+    expect(file.readBytes).not.toHaveBeenCalled();
+  });
+
+  test("has its copy deleted", async () => {
+    const file = buildOversizedFile();
+
+    await Promise.allSettled([readPickedFile(file)]);
+
+    expect(file.deleteCopy).toHaveBeenCalledOnce();
+  });
 });
 
 test("a file without data is rejected, and not read as empty", async () => {

@@ -7,7 +7,7 @@ import type { PortableData } from "./fileFormat";
 import { createProgressReporter } from "./progress";
 import { serializeUserData } from "./serializeUserData";
 
-// These fixtures stand for data that users already have. Never regenerate them.
+// These fixtures are data in the released version 1 formats. Never regenerate them.
 const { data: expectedData, exportedAt } = decodeJson(readFixture("version1Export.json"));
 const storageEntries: Record<string, string> = decodeJson(readFixture("version1Storage.json"));
 

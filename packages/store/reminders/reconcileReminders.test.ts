@@ -1,5 +1,6 @@
 import { createMemoryStorage } from "@ringlet/dev/fakes/createMemoryStorage";
 import { createSeededStorage } from "@ringlet/dev/fakes/createSeededStorage";
+import { deviceStateSchema } from "@ringlet/domain/settings/deviceStateSchema";
 import {
   buildChore,
   buildCompletions,
@@ -67,7 +68,7 @@ test("a queued action that the stored data includes is not counted twice", async
   const data = {
     items: [twiceDailyHabit],
     completions: buildCompletions({ [habit.id]: { [TODAY]: 1 } }),
-    deviceState: { appliedWidgetActionIds: [action.id] },
+    deviceState: deviceStateSchema.parse({ appliedWidgetActionIds: [action.id] }),
   };
 
   expect(await listReconciledOccurrences(data, [action])).toContain(`${TODAY} 18:00`);

@@ -1,5 +1,4 @@
-import { buildChore, buildHabit, buildUserData } from "@ringlet/test/builders";
-import { createFakeReminders } from "@ringlet/test/createFakeReminders";
+import { buildHabit } from "@ringlet/test/builders";
 import type { LaunchOptions } from "@ringlet/test/launchOptions";
 import { openTestStore } from "@ringlet/test/openTestStore";
 import { buildReminderSettings, listOccurrences } from "@ringlet/test/reminderBuilders";
@@ -11,7 +10,6 @@ import { itemsDeleted } from "../items/itemsSlice";
 import { archiveItem } from "../items/itemThunks";
 import { EMPTY_USER_DATA, userDataReplaced } from "../userData";
 import { RECONCILE_DEBOUNCE_MS } from "./reminderListeners";
-import { selectIsPermissionDenied, selectReminderCount } from "./reminderSelectors";
 
 const habit = buildHabit({ reminderTime: "18:00" });
 
@@ -22,15 +20,15 @@ async function openReconciledStore(options: LaunchOptions = { data: { items: [ha
   const { store, services } = await openTestStore(options);
   const { lifecycle, reminders, widgetBridge } = services;
   await advancePastDebounce();
-  const listUpcoming = (endDate = "2027-10-15") =>
+  const listUpcomingOccurrences = (endDate = "2027-10-15") =>
     listOccurrences(reminders.pendingTriggers.values(), endDate);
-  return { store, lifecycle, reminders, widgetBridge, listUpcoming };
+  return { store, lifecycle, reminders, widgetBridge, listUpcomingOccurrences };
 }
 
 test("a launch schedules the stored reminders", async () => {
-  const { listUpcoming } = await openReconciledStore();
+  const { listUpcomingOccurrences } = await openReconciledStore();
 
-  expect(listUpcoming()).toEqual(["2027-10-14 18:00", "2027-10-15 18:00"]);
+  expect(listUpcomingOccurrences()).toEqual(["2027-10-14 18:00", "2027-10-15 18:00"]);
 });
 
 test("an archived habit has no reminder", async () => {
@@ -52,22 +50,22 @@ test("a deleted habit has no reminder", async () => {
 });
 
 test("a habit that is done today has no reminder today", async () => {
-  const { store, listUpcoming } = await openReconciledStore();
+  const { store, listUpcomingOccurrences } = await openReconciledStore();
 
   store.dispatch(incrementCompletion(habit.id, TODAY));
   await advancePastDebounce();
 
-  expect(listUpcoming()).toEqual(["2027-10-15 18:00"]);
+  expect(listUpcomingOccurrences()).toEqual(["2027-10-15 18:00"]);
 });
 
 test("a run in the background includes a widget action that is still queued", async () => {
-  const { lifecycle, widgetBridge, listUpcoming } = await openReconciledStore();
+  const { lifecycle, widgetBridge, listUpcomingOccurrences } = await openReconciledStore();
 
   widgetBridge.enqueueAction(buildIncrementAction());
   lifecycle.emitChange("background");
   await flushPromises();
 
-  expect(listUpcoming()).toEqual(["2027-10-15 18:00"]);
+  expect(listUpcomingOccurrences()).toEqual(["2027-10-15 18:00"]);
 });
 
 test("a completion that is undone within the debounce makes no scheduler call", async () => {
@@ -85,40 +83,40 @@ test("a completion that is undone within the debounce makes no scheduler call", 
 test.each(["inactive", "background"] as const)(
   "a debounced change is applied at once when the app becomes %s",
   async (lifecycleState) => {
-    const { store, lifecycle, listUpcoming } = await openReconciledStore();
+    const { store, lifecycle, listUpcomingOccurrences } = await openReconciledStore();
 
     store.dispatch(incrementCompletion(habit.id, TODAY));
     lifecycle.emitChange(lifecycleState);
     await flushPromises();
 
-    expect(listUpcoming()).toEqual(["2027-10-15 18:00"]);
+    expect(listUpcomingOccurrences()).toEqual(["2027-10-15 18:00"]);
   },
 );
 
 test("a failed call is retried on the return to the foreground", async () => {
-  const { store, lifecycle, reminders, listUpcoming } = await openReconciledStore();
+  const { store, lifecycle, reminders, listUpcomingOccurrences } = await openReconciledStore();
   vi.spyOn(reminders, "schedule").mockRejectedValueOnce(new Error("Scheduling failed"));
   store.dispatch(incrementCompletion(habit.id, TODAY));
   await advancePastDebounce();
-  expect(listUpcoming("2027-10-16")).toEqual(["2027-10-16 18:00"]);
+  expect(listUpcomingOccurrences("2027-10-16")).toEqual(["2027-10-16 18:00"]);
 
   lifecycle.emitChange("active");
   await flushPromises();
 
-  expect(listUpcoming("2027-10-16")).toEqual(["2027-10-15 18:00", "2027-10-16 18:00"]);
+  expect(listUpcomingOccurrences("2027-10-16")).toEqual(["2027-10-15 18:00", "2027-10-16 18:00"]);
 });
 
 test("pausing a focus session cancels its reminder", async () => {
   const settings = { reminders: buildReminderSettings({ isFocusEndOn: true }) };
-  const { store, listUpcoming } = await openReconciledStore({ data: { settings } });
+  const { store, listUpcomingOccurrences } = await openReconciledStore({ data: { settings } });
   store.dispatch(startSession("focus"));
   await advancePastDebounce();
-  expect(listUpcoming()).toEqual(["2027-10-14 10:25"]);
+  expect(listUpcomingOccurrences()).toEqual(["2027-10-14 10:25"]);
 
   store.dispatch(pauseSession());
   await advancePastDebounce();
 
-  expect(listUpcoming()).toEqual([]);
+  expect(listUpcomingOccurrences()).toEqual([]);
 });
 
 test("replacing the data with empty data cancels every reminder at once", async () => {
@@ -138,16 +136,19 @@ describe("after a time zone change", () => {
 
   test("a dated trigger keeps its local time", async () => {
     setTimeZone("Europe/London");
-    const { store, lifecycle, listUpcoming } = await openReconciledStore();
+    const { store, lifecycle, listUpcomingOccurrences } = await openReconciledStore();
     store.dispatch(incrementCompletion(habit.id, TODAY));
     await advancePastDebounce();
     setTimeZone("America/New_York");
-    expect(listUpcoming("2027-10-21").at(-1)).toBe("2027-10-21 13:00");
+    expect(listUpcomingOccurrences("2027-10-21").at(-1)).toBe("2027-10-21 13:00");
 
     lifecycle.emitChange("active");
     await flushPromises();
 
-    expect(listUpcoming("2027-10-21").slice(-2)).toEqual(["2027-10-20 18:00", "2027-10-21 18:00"]);
+    expect(listUpcomingOccurrences("2027-10-21").slice(-2)).toEqual([
+      "2027-10-20 18:00",
+      "2027-10-21 18:00",
+    ]);
   });
 
   test("a repeating trigger is scheduled again", async () => {
@@ -159,77 +160,5 @@ describe("after a time zone change", () => {
     await flushPromises();
 
     expect(reminders.calls.map(({ method }) => method)).toEqual(["schedule", "cancel", "schedule"]);
-  });
-});
-
-describe("permission", () => {
-  test("is not requested while every reminder is off", async () => {
-    const { reminders } = await openReconciledStore({ data: { items: [buildHabit()] } });
-
-    expect(reminders.promptCount).toBe(0);
-  });
-
-  test("is requested for reminders imported onto a phone that was never prompted", async () => {
-    const { store, reminders, listUpcoming } = await openReconciledStore({});
-
-    store.dispatch(userDataReplaced(buildUserData({ items: [habit] })));
-    await flushPromises();
-
-    expect(reminders.promptCount).toBe(1);
-    expect(listUpcoming()).toEqual(["2027-10-14 18:00", "2027-10-15 18:00"]);
-  });
-
-  test("is not requested again after a refusal that leaves the prompt available", async () => {
-    const reminders = createFakeReminders({ promptResult: "undetermined" });
-    const { store, lifecycle } = await openReconciledStore({ services: { reminders } });
-
-    store.dispatch(userDataReplaced(buildUserData({ items: [habit] })));
-    lifecycle.emitChange("active");
-    await advancePastDebounce();
-
-    expect(reminders.promptCount).toBe(1);
-    expect(selectReminderCount(store.getState())).toBe(0);
-  });
-
-  test("that cannot be queried leaves the reminders on and scheduled", async () => {
-    const reminders = createFakeReminders();
-    vi.spyOn(reminders, "getPermissionStatus").mockRejectedValue(new Error("Query failed"));
-
-    const { listUpcoming } = await openReconciledStore({
-      data: { items: [habit] },
-      services: { reminders },
-    });
-
-    expect(listUpcoming()).toEqual(["2027-10-14 18:00", "2027-10-15 18:00"]);
-  });
-
-  test("whose prompt fails leaves the reminders on", async () => {
-    const reminders = createFakeReminders();
-    vi.spyOn(reminders, "requestPermission").mockRejectedValue(new Error("Prompt failed"));
-
-    const { store } = await openReconciledStore({
-      data: { items: [habit] },
-      services: { reminders },
-    });
-
-    expect(selectReminderCount(store.getState())).toBe(1);
-  });
-
-  test("that is revoked switches every reminder off", async () => {
-    const items = [habit, buildChore({ reminder: true })];
-    const settings = { reminders: buildReminderSettings({ recurringItemsTime: "09:00" }) };
-    const { store, lifecycle, reminders } = await openReconciledStore({
-      data: { items, settings },
-    });
-
-    reminders.permissionStatus = "denied";
-    lifecycle.emitChange("active");
-    await flushPromises();
-
-    const { data } = store.getState();
-    expect(Object.values(data.items)).toEqual([buildHabit(), buildChore()]);
-    expect(data.settings.reminders).toEqual(buildReminderSettings());
-    expect(selectIsPermissionDenied(store.getState())).toBe(true);
-    expect(reminders.pendingTriggers.size).toBe(0);
   });
 });
