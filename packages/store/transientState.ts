@@ -4,7 +4,7 @@ import { lifecycleSlice } from "./lifecycleSlice";
 import { persistenceSlice } from "./persistence/persistenceSlice";
 import { todaySlice } from "./today/todaySlice";
 
-/** The slices that are not stored, and start anew at each launch. */
+/** The slices that are not stored, and have their initial state at each launch. */
 export const transientReducers = {
   appLock: appLockSlice.reducer,
   lifecycle: lifecycleSlice.reducer,

@@ -34,7 +34,8 @@ import {
 
 const listItems = (data: UserData) => Object.values(data.items);
 const listHabits = (data: UserData) => listItems(data).filter(({ kind }) => kind === "habit");
-const listCompletable = (data: UserData) => listItems(data).filter((item) => item.kind !== "goal");
+const listCompletableItems = (data: UserData) =>
+  listItems(data).filter((item) => item.kind !== "goal");
 const listDoneCompletions = ({ completions, items }: UserData) =>
   Object.keys(items).flatMap((itemId) =>
     Object.keys(completions)
@@ -102,10 +103,15 @@ export const ITEM_ACTIONS = [
   ),
   defineRecordAction("disableDeepTasks", listRooms, [], ({ id }) => disableDeepTasks(id)),
 
-  defineRecordAction("incrementTodayCompletion", listCompletable, [], incrementTodayCompletion),
+  defineRecordAction(
+    "incrementTodayCompletion",
+    listCompletableItems,
+    [],
+    incrementTodayCompletion,
+  ),
   defineRecordAction(
     "setCompletionCount",
-    listCompletable,
+    listCompletableItems,
     [recentDateArbitrary, fc.nat(20)],
     ({ id }, date, count) => setCompletionCount(id, date, count),
   ),

@@ -7,7 +7,7 @@ import { DEFAULT_NOW } from "../launchOptions";
 
 const toCalls = (values: unknown[]) => values.map((value) => [value]);
 
-/** Includes an unknown id, because a screen can outlive the record that it shows. */
+/** Includes an unknown id, because a screen can stay mounted after its record is deleted. */
 const toIdCalls = (records: { id: string }[]) =>
   toCalls([...records.map(({ id }) => id), "deleted-record"]);
 

@@ -71,7 +71,7 @@ function listHabitRules({ items, completions }: ReminderSources, today: LocalDat
   });
 }
 
-/** A chore has its own switch. A person has none, and is always included. */
+/** Includes a chore only when its `reminder` is true. A person has no such field. */
 export function listRemindedRecurringItems(items: Item[]) {
   return items
     .filter((item) => item.kind === "chore" || item.kind === "person")

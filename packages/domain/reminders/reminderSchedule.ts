@@ -8,6 +8,7 @@ import {
 } from "../dates/localDate";
 import type { FocusSession } from "../focus/focusSessionSchema";
 import { getPlannedEndTimestamp } from "../focus/focusTiming";
+import { compareStrings } from "../records/ordering";
 import { listReminderRules, type ReminderSources } from "./reminderRules";
 import { groupSlotsByTime, type ReminderSlot } from "./reminderSlots";
 import type { ReminderTime, ReminderTrigger } from "./reminderTrigger";
@@ -85,9 +86,6 @@ function listSlotTriggers(localTime: LocalTime, slots: ReminderSlot[]): LocalTri
   });
 }
 
-/** No two triggers have the same date and time. */
 function compareLocalTriggers(left: LocalTrigger, right: LocalTrigger): number {
-  const isEarlier =
-    left.date === right.date ? left.localTime < right.localTime : left.date < right.date;
-  return isEarlier ? -1 : 1;
+  return compareStrings(left.date, right.date) || compareStrings(left.localTime, right.localTime);
 }

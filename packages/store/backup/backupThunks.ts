@@ -33,7 +33,7 @@ export function createBackup(onProgress?: ProgressListener): AppThunk<Promise<Ba
   };
 }
 
-/** Keeps Settings from naming a deleted backup. `backups` is the whole list, newest first. */
+/** Sets `lastBackupAt` from `backups`, which is the whole list, newest first. */
 export function recordLatestBackup(backups: readonly BackupMetadata[]): AppThunk {
   return (dispatch) => {
     dispatch(deviceStateChanged({ lastBackupAt: backups[0]?.createdAt ?? null }));

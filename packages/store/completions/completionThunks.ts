@@ -10,7 +10,7 @@ import { refreshToday } from "../today/todayThunks";
 import { selectCompletions } from "./completionSelectors";
 import { completionChanged } from "./completionsSlice";
 
-/** Does nothing when the item no longer exists, as when Undo outlives a deletion. */
+/** Does nothing when the item no longer exists, as when Undo is pressed after its deletion. */
 export function replaceCompletion(
   itemId: string,
   date: LocalDate,
@@ -78,7 +78,7 @@ export function decrementCompletion(itemId: string, date: LocalDate): AppThunk {
   };
 }
 
-/** Moves one count from `date` to the date before it, if that date has room for one. */
+/** Moves one count from `date` to the previous date, unless that has the required count. */
 export function backdateCompletion(itemId: string, date: LocalDate): AppThunk {
   return (dispatch, getState) => {
     if (getCompletionCount(selectCompletions(getState()), itemId, date) === 0) return;

@@ -46,7 +46,7 @@ export function saveExportKey(secretStorage: SecretStorage, { salt, key }: Expor
 
 export type AdoptionResult = "adopted" | "unchanged" | "failed";
 
-/** Stores the key of an imported file, unless the file was plain or the phone has its own key. */
+/** Stores the key of an imported file, unless `fileKey` is null or a key is already stored. */
 export async function adoptExportKey(
   secretStorage: SecretStorage,
   fileKey: ExportKey | null,

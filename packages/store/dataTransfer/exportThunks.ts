@@ -3,7 +3,7 @@ import { deviceStateChanged } from "../settings/deviceStateSlice";
 import type { AppThunk } from "../storeTypes";
 import { createExportFile } from "./createExportFile";
 import { MAX_FILE_SIZE_BYTES } from "./fileFormat";
-import { loadDeviceKey } from "./passphraseThunks";
+import { loadActiveExportKey } from "./passphraseThunks";
 import { createProgressReporter, type ProgressListener } from "./progress";
 
 /**
@@ -14,7 +14,7 @@ export function createExportBytes(
   onProgress?: ProgressListener,
 ): AppThunk<Promise<{ bytes: Uint8Array; isEncrypted: boolean }>> {
   return async (dispatch, getState, { clock, cryptoProvider }) => {
-    const exportKey = await dispatch(loadDeviceKey());
+    const exportKey = await dispatch(loadActiveExportKey());
     const bytes = await createExportFile(
       cryptoProvider,
       { data: getState().data, exportedAt: toDateTime(clock.getTimestamp()), exportKey },

@@ -16,7 +16,7 @@ export const portableSettingsSchema = settingsSchema.omit({
 });
 export type PortableSettings = z.infer<typeof portableSettingsSchema>;
 
-/** The user's data without the fields that belong to one phone. */
+/** The user's data without its device-bound fields. */
 export type PortableData = Omit<UserData, "deviceState" | "settings"> & {
   settings: PortableSettings;
 };

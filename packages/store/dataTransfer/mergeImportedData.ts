@@ -8,7 +8,7 @@ export function mergeImportedData(
   currentData: UserData,
 ): UserData {
   const { ageConfirmed18 } = currentData.settings;
-  // The phone adopts the key of an encrypted file. Should that fail, exports must not be plain.
+  // `adoptExportKey` stores `exportKey` later. If that fails, this flag prevents a plain export.
   const hasPassphrase = currentData.deviceState.hasPassphrase || exportKey !== null;
   const rows = splitIntoRows({
     ...data,

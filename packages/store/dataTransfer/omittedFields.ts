@@ -1,4 +1,4 @@
-/** Fields that a file can have, but that Ringlet derives or keeps as they are on this phone. */
+/** Derived and device-bound fields, which a file can have and an import ignores. */
 const EXPECTED_OMISSIONS = [
   "chores.lastDoneAt",
   "completions.id",

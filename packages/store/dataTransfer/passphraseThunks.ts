@@ -14,7 +14,7 @@ export const MIN_PASSPHRASE_LENGTH = 8;
 export type PassphraseStatus = "on" | "off" | "unreadable";
 
 /** Resolves to null only when no passphrase is set. A lost key is an `UnreadableKeyError` too. */
-export function loadDeviceKey(): AppThunk<Promise<ExportKey | null>> {
+export function loadActiveExportKey(): AppThunk<Promise<ExportKey | null>> {
   return async (_dispatch, getState, { secretStorage }) => {
     const exportKey = await loadExportKey(secretStorage);
     if (!exportKey && getState().data.deviceState.hasPassphrase) throw new UnreadableKeyError();
@@ -25,7 +25,7 @@ export function loadDeviceKey(): AppThunk<Promise<ExportKey | null>> {
 export function loadPassphraseStatus(): AppThunk<Promise<PassphraseStatus>> {
   return async (dispatch) => {
     try {
-      return (await dispatch(loadDeviceKey())) ? "on" : "off";
+      return (await dispatch(loadActiveExportKey())) ? "on" : "off";
     } catch {
       return "unreadable";
     }

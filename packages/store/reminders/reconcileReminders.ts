@@ -8,6 +8,7 @@ import { readSnapshot } from "../persistence/readSnapshot";
 import { joinRows } from "../persistence/userDataRows";
 import type { AppThunk, RootState } from "../storeTypes";
 import { transientReducers } from "../transientState";
+import { selectAppliedWidgetActionIds } from "../widget/widgetSelectors";
 import { selectScheduleSources } from "./reminderSelectors";
 
 export type ReconcileServices = Pick<Services, "clock" | "reminders" | "storage">;
@@ -41,7 +42,7 @@ async function applySchedule(
 ): Promise<void> {
   const pendingIds = await reminders.listScheduledReminders();
   const now = clock.getTimestamp();
-  const actions = removeWidgetActions(widgetQueue, state.data.deviceState.appliedWidgetActionIds);
+  const actions = removeWidgetActions(widgetQueue, selectAppliedWidgetActionIds(state));
   const sources = includeWidgetActions(selectScheduleSources(state), actions, now);
   const schedule = getReminderSchedule(sources, now);
   const triggersById = new Map(schedule.map((trigger) => [getTriggerId(trigger, now), trigger]));

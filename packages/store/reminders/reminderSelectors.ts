@@ -13,7 +13,7 @@ export const selectReminderSettings = (state: RootState) => selectSettings(state
 export const selectIsPermissionDenied = (state: RootState) =>
   state.data.deviceState.isReminderPermissionDenied;
 
-/** The number of reminders that are on. Keeping up counts once, whatever its number of chores. */
+/** The number of reminders that are on. All recurring items together count as one. */
 export const selectReminderCount = createSelector(
   [selectReminderSettings, selectActiveHabits],
   (settings, habits) =>

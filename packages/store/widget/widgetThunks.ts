@@ -2,9 +2,9 @@ import { addDays } from "@ringlet/domain/dates/localDate";
 import { parseWidgetActions, type WidgetAction } from "@ringlet/domain/widget/widgetAction";
 import { saveCheckIn } from "../checkIns/checkInThunks";
 import { incrementCompletion } from "../completions/completionThunks";
+import { selectIsOnboarded } from "../onboarding/onboardingSelectors";
 import { flushUserData } from "../persistence/persistenceThunks";
 import { deviceStateChanged } from "../settings/deviceStateSlice";
-import { selectSettings } from "../settings/settingsSelectors";
 import type { AppThunk } from "../storeTypes";
 import { refreshToday } from "../today/todayThunks";
 import { selectAppliedWidgetActionIds, selectWidgetSnapshot } from "./widgetSelectors";
@@ -30,7 +30,7 @@ function applyWidgetActions(actions: readonly WidgetAction[]): AppThunk {
     const appliedIds = new Set(selectAppliedWidgetActionIds(getState()));
     if (actions.length === 0 && appliedIds.size === 0) return;
     // The widget has no controls before onboarding, so these actions predate "Delete all data".
-    if (!selectSettings(getState()).onboarded) return;
+    if (!selectIsOnboarded(getState())) return;
 
     const maxDate = addDays(dispatch(refreshToday()), MAX_DAYS_AHEAD);
     for (const action of actions.filter(({ id, date }) => !appliedIds.has(id) && date <= maxDate)) {
