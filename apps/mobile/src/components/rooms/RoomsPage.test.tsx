@@ -183,13 +183,27 @@ describe("the task editor", () => {
     await openKitchen([]);
     await pressButton("Add task");
     await enterText("Name", "Oil the board");
-    await pressControl("radio", "Fortnightly");
+    await pressControl("radio", "Every 2 weeks");
     await pickDateTime("When did you last do this?", "2027-10-10T12:00");
 
     await pressButton("Save");
 
     expect(getButton("Oil the board, Every 2 weeks · Due 24 Oct")).toBeOnTheScreen();
   });
+
+  test.each(["Every day", "Every week", "Every 2 weeks", "Every 30 days", "Every 90 days"])(
+    "lists a task with the label of its preset, %s",
+    async (presetLabel) => {
+      await openKitchen([]);
+      await pressButton("Add task");
+      await enterText("Name", "Oil the board");
+      await pressControl("radio", presetLabel);
+
+      await pressButton("Save");
+
+      expect(getButton(`Oil the board, ${presetLabel} · Due today`)).toBeOnTheScreen();
+    },
+  );
 
   test("changes the frequency of a task", async () => {
     const app = await openKitchen();

@@ -13,7 +13,7 @@ import { listCollectionIdeas } from "@ringlet/ideas/relatedIdeas";
 
 const t = i18n.getFixedT(null, "ideas");
 
-/** "3 days a week · 3 min" for a habit's Easy level, or "8 weeks · 5 milestones". */
+/** "3 times a week · 3 min" for a habit's Easy level, or "8 weeks · 5 milestones". */
 export function describeIdea(idea: Idea, formatters: Formatters): string {
   return idea.kind === "habit"
     ? joinDetails(describeSchedule(idea.easy, formatters), describeIdeaDuration(idea))
@@ -47,7 +47,7 @@ export function describeRecommendation(recommendation: IdeaRecommendation): stri
   );
 }
 
-/** "3 days a week · about 9 min a week". */
+/** "3 times a week · about 9 min a week". */
 export function describeHabitLevel(level: HabitLevel, formatters: Formatters): string {
   const weeklyMinutes = getWeeklyMinutes(level);
   return joinDetails(

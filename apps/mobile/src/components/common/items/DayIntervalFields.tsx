@@ -1,4 +1,5 @@
 import { MAX_INTERVAL_LENGTH } from "@ringlet/domain/items/intervalFieldSchemas";
+import { describeInterval } from "@ringlet/i18n/describeSchedule";
 import { type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChoiceField } from "../forms/ChoiceField";
@@ -21,7 +22,7 @@ export function DayIntervalFields<Values extends FieldValues, Output>({
         label={t("intervalEditor.frequency")}
         options={PRESET_DAY_COUNTS.map((value) => ({
           value,
-          label: t(`intervalEditor.presets.${value}`),
+          label: describeInterval({ everyN: value, unit: "day" }),
         }))}
         value={field.value}
         onChange={field.onChange}
