@@ -39,7 +39,7 @@ test("a new habit is saved with every field", async () => {
   await pressControl("radio", "glass water");
   await pressControl("radio", "Weekdays");
   await pressButton("Increase Times per day");
-  await enterText("When or where", "After lunch");
+  await enterText("When or where (optional)", "After lunch");
   await pressButton("Save");
 
   expect(await readStoredItems(app)).toMatchObject([

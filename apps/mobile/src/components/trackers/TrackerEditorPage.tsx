@@ -31,7 +31,7 @@ export function TrackerEditorPage({ route }: PageProps<"TrackerEditor">) {
         control={form.control}
         name="name"
         label={t("editor.name")}
-        placeholder={t("editor.example", { example: t(`types.${type}.example`) })}
+        placeholder={t(`types.${type}.example`)}
       />
       {type !== "bucket" && (
         <>
