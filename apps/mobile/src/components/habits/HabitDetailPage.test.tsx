@@ -45,6 +45,16 @@ describe("the day grid", () => {
     },
   );
 
+  test("marks a past day missed by presses alone", async () => {
+    await openDetail();
+
+    await fireEventAsync(getDayCell(12), "press");
+    await fireEventAsync(getDayCell(12), "press");
+    await pressButton("Mark missed");
+
+    expect(getDayCell(12)).toHaveAccessibleName(/missed$/);
+  });
+
   test.each(["press", "longPress"])(
     "restores the Completion when a %s is undone",
     async (eventName) => {
@@ -102,6 +112,15 @@ describe("the stepper of a multi-count habit", () => {
     await pressButton("Done");
 
     expect(getDayCell(12)).toHaveAccessibleName(expectedLabel);
+  });
+
+  test("marks a past day missed by presses alone", async () => {
+    await openDetail({ perDay: 8 });
+    await fireEventAsync(getDayCell(12), "press");
+
+    await pressButton("Mark missed");
+
+    expect(getDayCell(12)).toHaveAccessibleName(/missed$/);
   });
 
   test("completes the day in one press, and stops there", async () => {
