@@ -24,6 +24,13 @@ export const CHECK_IN_SCREENS: ScreenDefinition[] = [
     },
   },
   {
+    name: "check-in-week",
+    async open(app) {
+      await openCheckIn(app);
+      await app.getControl("heading", "Looking back").evaluate((node) => node.scrollIntoView());
+    },
+  },
+  {
     name: "check-in-error",
     async open(app) {
       await openCheckIn(app);

@@ -1,5 +1,6 @@
 import type { DateRange, LocalDate } from "@ringlet/domain/dates/localDate";
 import { addPeriods, getPeriodRange } from "@ringlet/domain/dates/period";
+import { describeDateRange } from "@ringlet/i18n/describeDateRange";
 import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useToday } from "../../../hooks/storeHooks";
@@ -7,27 +8,26 @@ import { useFormatters } from "../../../hooks/useFormatters";
 
 export type PeriodCursor = ReturnType<typeof usePeriodCursor>;
 
-/** The week, month or year that a screen shows. While it is the current one, it follows today. */
-export function usePeriodCursor(unit: "week" | "month" | "year", initialDate?: LocalDate) {
+/**
+ * The week, month or year that a screen shows. It follows `selectedDate`, which defaults to today,
+ * until it is moved to another period.
+ */
+export function usePeriodCursor(unit: "week" | "month" | "year", selectedDate?: LocalDate) {
   const today = useToday();
-  const { formatDate, formatShortDate } = useFormatters();
-  const [pastDate, setPastDate] = useState(() => toPastDate(initialDate ?? today));
-  const range = getPeriodRange(unit, pastDate ?? today);
+  const formatters = useFormatters();
+  const defaultDate = selectedDate ?? today;
+  const [overrideDate, setOverrideDate] = useState<LocalDate | null>(null);
+  const range = getPeriodRange(unit, overrideDate ?? defaultDate);
 
-  /** Returns null when the period of `date` has not ended. */
-  function toPastDate(date: LocalDate): LocalDate | null {
-    return getPeriodRange(unit, date).endDate < today ? date : null;
-  }
-
-  function getLabel({ startDate, endDate }: DateRange) {
-    if (unit === "week")
-      return `${formatShortDate(startDate, today)} – ${formatShortDate(endDate, today)}`;
-    return formatDate(startDate, unit === "month" ? "monthYear" : "year");
+  function getLabel(periodRange: DateRange) {
+    if (unit === "week") return describeDateRange(periodRange, today, formatters);
+    return formatters.formatDate(periodRange.startDate, unit === "month" ? "monthYear" : "year");
   }
 
   function moveBy(periodCount: number) {
     const nextRange = getPeriodRange(unit, addPeriods(unit, range.startDate, periodCount));
-    setPastDate(toPastDate(nextRange.startDate));
+    const hasDefaultDate = nextRange.startDate <= defaultDate && defaultDate <= nextRange.endDate;
+    setOverrideDate(hasDefaultDate ? null : nextRange.startDate);
     AccessibilityInfo.announceForAccessibility(getLabel(nextRange));
   }
 
@@ -37,7 +37,7 @@ export function usePeriodCursor(unit: "week" | "month" | "year", initialDate?: L
     label: getLabel(range),
     isCurrent: range.endDate >= today,
     moveBy,
-    /** Null moves to the current period. */
-    moveTo: setPastDate,
+    /** Null moves to the period of `selectedDate`. */
+    moveTo: setOverrideDate,
   };
 }
