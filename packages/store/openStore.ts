@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
 import type { Services } from "@ringlet/platform/services";
 import { persistStore } from "redux-persist";
+import { addNoteDraftListeners } from "./checkIns/noteDraftListeners";
 import { addDataTransferListeners } from "./dataTransfer/dataTransferListeners";
 import { addFocusListeners } from "./focus/focusListeners";
 import { lifecycleChanged, storeOpened } from "./lifecycleActions";
@@ -45,6 +46,7 @@ export async function openStore(services: Services): Promise<AppStore> {
   addPersistenceListeners(listeners.startListening);
   addTodayListeners(listeners.startListening);
   addDataTransferListeners(listeners.startListening);
+  addNoteDraftListeners(listeners.startListening);
   addWidgetListeners(listeners.startListening);
   addFocusListeners(listeners.startListening);
   addReminderListeners(listeners.startListening);

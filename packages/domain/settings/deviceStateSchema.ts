@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { dateTimeSchema } from "../records/fieldSchemas";
+import { dateTimeSchema, localDateSchema } from "../records/fieldSchemas";
 
 /** Stored state that belongs to this phone, and is neither exported nor imported. */
 export const deviceStateSchema = z.object({
@@ -11,5 +11,7 @@ export const deviceStateSchema = z.object({
   hasPassphrase: z.boolean().default(false),
   /** Widget actions that have been applied, but may still be in the widget's queue. */
   appliedWidgetActionIds: z.array(z.string()).default([]),
+  /** The check-in note as typed. It may be too long, and `date` may have no check-in yet. */
+  noteDraft: z.object({ date: localDateSchema, note: z.string() }).nullable().default(null),
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;

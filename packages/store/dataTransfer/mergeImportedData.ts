@@ -12,7 +12,8 @@ export function mergeImportedData(
   const hasPassphrase = currentData.deviceState.hasPassphrase || exportKey !== null;
   const rows = splitIntoRows({
     ...data,
-    deviceState: { ...currentData.deviceState, hasPassphrase },
+    // `noteDraft` would overwrite the imported note of its date.
+    deviceState: { ...currentData.deviceState, hasPassphrase, noteDraft: null },
     settings: { ...data.settings, ageConfirmed18, onboarded: true },
   });
   return joinRows(rows);

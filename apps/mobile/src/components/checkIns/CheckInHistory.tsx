@@ -1,6 +1,6 @@
 import type { LocalDate } from "@ringlet/domain/dates/localDate";
 import { selectCheckInsInRange } from "@ringlet/store/checkIns/checkInSelectors";
-import { memo, use, useState } from "react";
+import { use, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAppSelector } from "../../hooks/storeHooks";
@@ -23,10 +23,7 @@ type Unit = (typeof UNITS)[number];
 type CheckInHistoryProps = { selectedDate: LocalDate; onSelectDate(date: LocalDate): void };
 
 /** The calendar and the check-ins of one week or month, so at most 31 rows. */
-export const CheckInHistory = memo(function CheckInHistory({
-  selectedDate,
-  onSelectDate,
-}: CheckInHistoryProps) {
+export function CheckInHistory({ selectedDate, onSelectDate }: CheckInHistoryProps) {
   const { t } = useTranslation("checkIns");
   const scrollRef = use(ScrollRefContext);
   const [unit, setUnit] = useState<Unit>("week");
@@ -82,4 +79,4 @@ export const CheckInHistory = memo(function CheckInHistory({
       )}
     </View>
   );
-});
+}

@@ -32,13 +32,7 @@ export function CheckInPage(props: PageProps<"CheckIn">) {
           <CheckInHeading date={date} />
           <MoodPicker value={checkIn?.mood} onChange={page.handleSelectMood} />
         </Card>
-        <NoteField
-          note={page.note}
-          error={page.noteError}
-          hasMood={checkIn !== undefined}
-          isDirty={page.isDirty}
-          onChange={page.handleChangeNote}
-        />
+        <NoteField checkIn={checkIn} onChange={page.handleChangeNote} />
         {date !== today && (
           <Button
             variant="secondary"

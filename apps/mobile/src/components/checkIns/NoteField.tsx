@@ -1,21 +1,29 @@
-import { MAX_NOTE_LENGTH } from "@ringlet/domain/checkIns/checkInSchema";
+import {
+  type CheckIn,
+  checkInSchema,
+  MAX_NOTE_LENGTH,
+} from "@ringlet/domain/checkIns/checkInSchema";
 import { countCharacters } from "@ringlet/domain/records/countCharacters";
+import { describeFieldIssue } from "@ringlet/i18n/describeFieldIssue";
 import { joinDetails } from "@ringlet/i18n/joinDetails";
+import { selectNoteDraft } from "@ringlet/store/checkIns/noteDraftSelectors";
 import { useTranslation } from "react-i18next";
+import { useAppSelector } from "../../hooks/storeHooks";
 import { useFormatters } from "../../hooks/useFormatters";
 import { TextField } from "../common/forms/TextField";
 
-type NoteFieldProps = {
-  note: string;
-  error: string | undefined;
-  hasMood: boolean;
-  isDirty: boolean;
-  onChange(note: string): void;
-};
+type NoteFieldProps = { checkIn: CheckIn | undefined; onChange(note: string): void };
 
-export function NoteField({ note, error, hasMood, isDirty, onChange }: NoteFieldProps) {
+/** The only subscriber to the draft's text, so typing does not re-render the page. */
+export function NoteField({ checkIn, onChange }: NoteFieldProps) {
   const { t } = useTranslation("checkIns");
   const { formatNumber } = useFormatters();
+  const savedNote = checkIn?.note ?? "";
+  const note = useAppSelector(selectNoteDraft)?.note ?? savedNote;
+  const isDirty = note.trim() !== savedNote;
+  const { error } = checkInSchema.shape.note.safeParse(note, {
+    error: (issue) => describeFieldIssue(issue, t("note.label"), formatNumber),
+  });
   const counter = t("fraction", {
     value: formatNumber(countCharacters(note)),
     total: formatNumber(MAX_NOTE_LENGTH),
@@ -28,10 +36,10 @@ export function NoteField({ note, error, hasMood, isDirty, onChange }: NoteField
       placeholder={t("note.placeholder")}
       hint={joinDetails(
         counter,
-        hasMood && !isDirty && t("saved"),
-        !hasMood && isDirty && t("note.needsMood"),
+        checkIn && !isDirty && t("saved"),
+        !checkIn && isDirty && t("note.needsMood"),
       )}
-      error={error}
+      error={error?.issues[0]?.message}
       value={note}
       onChangeText={onChange}
     />

@@ -1,16 +1,17 @@
-import { usePreventRemove } from "@react-navigation/native";
 import type { Mood } from "@ringlet/domain/checkIns/checkInSchema";
 import type { LocalDate } from "@ringlet/domain/dates/localDate";
+import { selectCheckInOnDate } from "@ringlet/store/checkIns/checkInSelectors";
 import { deleteCheckIn, saveCheckIn } from "@ringlet/store/checkIns/checkInThunks";
+import { selectNoteDraft } from "@ringlet/store/checkIns/noteDraftSelectors";
+import { updateNoteDraft } from "@ringlet/store/checkIns/noteDraftThunks";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { useAppDispatch, useToday } from "../../hooks/storeHooks";
+import { useAppDispatch, useAppSelector, useToday } from "../../hooks/storeHooks";
 import { useCompletionHaptic } from "../../hooks/useCompletionHaptic";
 import type { PageProps } from "../../navigation/routes";
 import { useShowSnackbar } from "../common/overlays/SnackbarProvider";
 import { useShowUndo } from "../common/overlays/useShowUndo";
-import { useNoteDraft } from "./useNoteDraft";
-import { useStableCallback } from "./useStableCallback";
+import { useCloseNoteDraft } from "./useCloseNoteDraft";
 
 export function useCheckInPage({ navigation, route }: PageProps<"CheckIn">) {
   const { t } = useTranslation("checkIns");
@@ -19,18 +20,16 @@ export function useCheckInPage({ navigation, route }: PageProps<"CheckIn">) {
   const playHaptic = useCompletionHaptic();
   const showSnackbar = useShowSnackbar();
   const showUndo = useShowUndo();
-  const { setNote, closeDraft, ...editorState } = useNoteDraft(route.params?.date ?? today);
-  const { date, isDirty } = editorState;
+  const closeDraft = useCloseNoteDraft();
+  // An open draft keeps its date, so text that is typed across midnight stays in one check-in.
+  const draftDate = useAppSelector((state) => selectNoteDraft(state)?.date);
+  const date = draftDate ?? route.params?.date ?? today;
+  const checkIn = useAppSelector((state) => selectCheckInOnDate(state, date));
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (await closeDraft()) navigation.dispatch(data.action);
-  });
-
-  // Stable, so that typing does not re-render the history.
-  const handleSelectDate = useStableCallback(async (nextDate: LocalDate) => {
+  async function handleSelectDate(nextDate: LocalDate) {
     if (nextDate === date || !(await closeDraft())) return;
     navigation.setParams({ date: nextDate === today ? undefined : nextDate });
-  });
+  }
 
   function handleSelectMood(mood: Mood) {
     dispatch(saveCheckIn({ date, mood }));
@@ -40,7 +39,7 @@ export function useCheckInPage({ navigation, route }: PageProps<"CheckIn">) {
   function handleChangeNote(note: string) {
     // Undo is withdrawn, because the new draft would overwrite the note that it restores.
     showSnackbar(null);
-    setNote(note);
+    dispatch(updateNoteDraft(date, note));
   }
 
   async function handleDelete() {
@@ -52,8 +51,9 @@ export function useCheckInPage({ navigation, route }: PageProps<"CheckIn">) {
   }
 
   return {
-    ...editorState,
+    date,
     today,
+    checkIn,
     handleSelectDate,
     handleSelectMood,
     handleChangeNote,
