@@ -6,13 +6,21 @@ import batch2 from "./labelledQueries/batch2.json";
 import batch3 from "./labelledQueries/batch3.json";
 import batch4 from "./labelledQueries/batch4.json";
 import heldOut from "./labelledQueries/heldOut.json";
+import heldOutColloquial from "./labelledQueries/heldOutColloquial.json";
 import { searchIdeas } from "./searchIdeas";
 
 // Each batch maps a query to the model-labelled ids of the entries that fit it.
-describe.each(Object.entries({ batch1, batch2, batch3, batch4, heldOut }))("%s", (_, batch) => {
+describe.each([
+  { name: "batch1", batch: batch1, minHitRate: 0.9 },
+  { name: "batch2", batch: batch2, minHitRate: 0.9 },
+  { name: "batch3", batch: batch3, minHitRate: 0.9 },
+  { name: "batch4", batch: batch4, minHitRate: 0.9 },
+  { name: "heldOut", batch: heldOut, minHitRate: 0.9 },
+  { name: "heldOutColloquial", batch: heldOutColloquial, minHitRate: 0.85 },
+])("$name", ({ batch, minHitRate }) => {
   const labelledQueries = Object.entries<string[]>(batch);
 
-  test("has a fitting entry in the first three results for at least 90% of queries", async ({
+  test(`has a hit rate of at least ${minHitRate} in the first three results`, async ({
     annotate,
   }) => {
     const missedQueries = labelledQueries
@@ -20,7 +28,7 @@ describe.each(Object.entries({ batch1, batch2, batch3, batch4, heldOut }))("%s",
       .map(([query]) => query);
     const hitCount = labelledQueries.length - missedQueries.length;
     await annotate(`${hitCount} of ${labelledQueries.length}; missed: ${missedQueries.join(", ")}`);
-    expect(hitCount / labelledQueries.length).toBeGreaterThanOrEqual(0.9);
+    expect(hitCount / labelledQueries.length).toBeGreaterThanOrEqual(minHitRate);
   });
 
   test("labels queries with existing ids", () => {
