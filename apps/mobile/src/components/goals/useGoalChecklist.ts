@@ -1,5 +1,6 @@
 import type { GoalStatus } from "@ringlet/domain/goals/goalStatus";
 import type { Milestone } from "@ringlet/domain/goals/milestoneSchema";
+import { truncateName } from "@ringlet/i18n/truncateName";
 import {
   completeGoal,
   completeMilestone,
@@ -18,9 +19,9 @@ export function useGoalChecklist({ goal, doneCount, milestoneCount }: GoalStatus
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const playHaptic = useCompletionHaptic();
-  const showUndo = useShowUndo();
+  const showUndo = useShowUndo({ isNarrow: true });
 
-  function announceGoalReached(undoToggle: () => void) {
+  function showGoalReachedFeedback(undoToggle: () => void) {
     haptics.playEffect("success");
     showUndo(t("snackbar.reached"), undoToggle);
   }
@@ -29,10 +30,10 @@ export function useGoalChecklist({ goal, doneCount, milestoneCount }: GoalStatus
     const undoToggle = () => dispatch(setGoalDoneAt(goal.id, goal.doneAt));
     if (goal.doneAt === null) {
       dispatch(completeGoal(goal.id));
-      announceGoalReached(undoToggle);
+      showGoalReachedFeedback(undoToggle);
     } else {
       dispatch(setGoalDoneAt(goal.id, null));
-      showUndo(t("snackbar.reopened", { title: goal.title }), undoToggle);
+      showUndo(t("snackbar.reopened", { title: truncateName(goal.title) }), undoToggle);
     }
   }
 
@@ -40,15 +41,15 @@ export function useGoalChecklist({ goal, doneCount, milestoneCount }: GoalStatus
     const undoToggle = () => dispatch(setMilestoneDoneAt(id, doneAt));
     if (doneAt !== null) {
       dispatch(setMilestoneDoneAt(id, null));
-      showUndo(t("snackbar.reopened", { title }), undoToggle);
+      showUndo(t("snackbar.reopened", { title: truncateName(title) }), undoToggle);
       return;
     }
     dispatch(completeMilestone(id));
     if (doneCount + 1 === milestoneCount) {
-      announceGoalReached(undoToggle);
+      showGoalReachedFeedback(undoToggle);
     } else {
       playHaptic();
-      showUndo(t("snackbar.completed", { title }), undoToggle);
+      showUndo(t("snackbar.completed", { title: truncateName(title) }), undoToggle);
     }
   }
 

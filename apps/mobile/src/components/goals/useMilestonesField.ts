@@ -15,7 +15,7 @@ export function useMilestonesField(form: GoalForm) {
   const { t } = useTranslation("goals");
   const { createId } = useServices();
   const showSnackbar = useShowSnackbar();
-  const showUndo = useShowUndo();
+  const showUndo = useShowUndo({ isNarrow: true });
   const { field, formState } = useController({ control: form.control, name: "milestones" });
   const getMilestones = () => form.getValues("milestones");
 

@@ -71,6 +71,28 @@ describe("Count for yesterday", () => {
     expect(await readDoneDates(app)).toEqual(["2027-10-13"]);
   });
 
+  test("is undone with the previous Completions of both dates", async () => {
+    const app = await renderApp({ data, now: "2027-10-14T00:30" });
+    await pressControl("checkbox", "Read");
+    const expectedCompletions = (await app.readStoredData()).completions;
+    await pressButton("Count for yesterday");
+
+    await pressButton("Undo");
+
+    expect((await app.readStoredData()).completions).toEqual(expectedCompletions);
+  });
+
+  test("shows the previous date's new count for a multi-count habit", async () => {
+    const items = [buildHabit({ perDay: 4, target: 28 })];
+    const completions = buildCompletions({ [habit.id]: { "2027-10-13": 2 } });
+    await renderApp({ data: { items, completions }, now: "2027-10-14T00:30" });
+    await pressControl("checkbox", /^Read/);
+
+    await pressButton("Count for yesterday");
+
+    expect(screen.getByText("Read: yesterday is now 3 of 4")).toBeOnTheScreen();
+  });
+
   const newHabit = buildHabit({ createdAt: new Date("2027-10-15T00:10").toISOString() });
 
   test.each([

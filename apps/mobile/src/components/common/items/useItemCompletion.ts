@@ -1,17 +1,21 @@
-import type { LocalDate } from "@ringlet/domain/dates/localDate";
+import { getCompletion, getCompletionCount } from "@ringlet/domain/completions/completionLog";
+import { addDays, type LocalDate } from "@ringlet/domain/dates/localDate";
 import {
   type CompletableItem,
   getItemName,
   getRequiredCount,
 } from "@ringlet/domain/items/itemSchema";
+import { truncateName } from "@ringlet/i18n/truncateName";
+import { selectCompletions } from "@ringlet/store/completions/completionSelectors";
 import {
   backdateCompletion,
   decrementCompletion,
   incrementTodayCompletion,
+  replaceCompletion,
 } from "@ringlet/store/completions/completionThunks";
 import { startTransition } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppDispatch } from "../../../hooks/storeHooks";
+import { useAppDispatch, useAppStore } from "../../../hooks/storeHooks";
 import { useCompletionHaptic } from "../../../hooks/useCompletionHaptic";
 import { useShowSnackbar } from "../overlays/SnackbarProvider";
 
@@ -19,6 +23,7 @@ import { useShowSnackbar } from "../overlays/SnackbarProvider";
 export function useItemCompletion() {
   const { t } = useTranslation("items");
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const showSnackbar = useShowSnackbar();
   const playHaptic = useCompletionHaptic();
 
@@ -28,8 +33,28 @@ export function useItemCompletion() {
   }
 
   function backdateFromDate(item: CompletableItem, date: LocalDate) {
+    const yesterday = addDays(date, -1);
+    const previousLog = selectCompletions(store.getState());
     dispatch(backdateCompletion(item.id, date));
-    showSnackbar({ message: t("snackbar.backdated", { name: getItemName(item) }) });
+
+    function undoBackdate() {
+      for (const changedDate of [yesterday, date]) {
+        const completion = getCompletion(previousLog, item.id, changedDate);
+        dispatch(replaceCompletion(item.id, changedDate, completion));
+      }
+    }
+
+    const name = truncateName(getItemName(item));
+    const total = getRequiredCount(item);
+    const count = getCompletionCount(selectCompletions(store.getState()), item.id, yesterday);
+    showSnackbar({
+      message:
+        total > 1
+          ? t("snackbar.backdatedCount", { name, count, total })
+          : t("snackbar.backdated", { name }),
+      actions: [{ label: t("actions.undo"), onPress: undoBackdate }],
+      isNarrow: true,
+    });
   }
 
   function incrementToday(item: CompletableItem, options?: { shouldPin: boolean }) {
@@ -38,7 +63,7 @@ export function useItemCompletion() {
     );
     if (wasIncremented) playHaptic();
 
-    const name = getItemName(item);
+    const name = truncateName(getItemName(item));
     const total = getRequiredCount(item);
     const undoAction = { label: t("actions.undo"), onPress: () => decrementOnDate(item, date) };
     const backdateAction = {
@@ -49,7 +74,7 @@ export function useItemCompletion() {
       count >= total ? t("snackbar.done", { name }) : t("snackbar.partial", { name, count, total });
     const actions = canBackdate ? [backdateAction, undoAction] : [undoAction];
     // As a transition, the snackbar does not delay the frame that fills the ring.
-    startTransition(() => showSnackbar({ message, actions }));
+    startTransition(() => showSnackbar({ message, actions, isNarrow: true }));
   }
 
   return { incrementToday, decrementOnDate };

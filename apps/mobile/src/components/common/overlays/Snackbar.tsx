@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { use } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import type { Action } from "../controls/Button";
 import { AppText } from "../display/AppText";
 import { SnackbarStateContext, useShowSnackbar } from "./SnackbarProvider";
@@ -12,6 +13,7 @@ export function Snackbar() {
   const { content, isPersistent } = use(SnackbarStateContext);
   const showSnackbar = useShowSnackbar();
   const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
 
   if (!content || !isFocused) return null;
   const actions = [...(content.actions ?? [])];
@@ -23,12 +25,13 @@ export function Snackbar() {
   }
 
   return (
-    <View className="absolute inset-x-4 bottom-2 flex-row flex-wrap items-center justify-end rounded-card bg-primary px-2">
+    <View
+      className={`absolute inset-x-4 bottom-2 flex-row flex-wrap items-center justify-end rounded-card bg-primary px-2 ${content.isNarrow ? "mr-[72px]" : "mr-0"}`}
+    >
       <AppText
         variant="caption"
         tone="background"
-        numberOfLines={2}
-        className="my-3.5 grow basis-40 px-2.5"
+        className={`my-3.5 grow px-2.5 ${isLargeText ? "w-full" : "w-32"}`}
       >
         {content.message}
       </AppText>

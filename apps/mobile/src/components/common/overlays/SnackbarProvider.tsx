@@ -8,7 +8,12 @@ import { announceMessage } from "../display/useAnnouncement";
 
 const SNACKBAR_DURATION_MS = 5000;
 
-export type SnackbarContent = { message: string; actions?: Action[] };
+export type SnackbarContent = {
+  message: string;
+  actions?: Action[];
+  /** Leaves the rows' trailing controls uncovered, so that the next tap on a ring cannot hit Undo. */
+  isNarrow?: boolean;
+};
 type ShowSnackbar = (content: SnackbarContent | null) => void;
 type SnackbarState = { content: SnackbarContent | null; isPersistent: boolean };
 

@@ -1,0 +1,9 @@
+const MAX_CODE_POINT_COUNT = 36;
+
+/** Shortens `name` so that a narrow snackbar fits a small screen at 200% text. */
+export function truncateName(name: string): string {
+  const codePoints = [...name];
+  if (codePoints.length <= MAX_CODE_POINT_COUNT) return name;
+  const prefix = codePoints.slice(0, MAX_CODE_POINT_COUNT - 1).join("");
+  return `${prefix.trimEnd()}…`;
+}
