@@ -1,5 +1,6 @@
 import type { NavigationContainerRef } from "@react-navigation/native";
 import type { Destination } from "@ringlet/domain/links/appLinks";
+import { createTodayResetParams } from "./createTodayResetParams";
 import type { RootStackParamList } from "./routes";
 
 const ROUTE_NAMES = {
@@ -14,9 +15,13 @@ const ROUTE_NAMES = {
  * `usePreventRemove`, so an edited form asks before it is discarded.
  */
 export function openDestination(
-  navigation: NavigationContainerRef<RootStackParamList>,
+  navigation: Pick<NavigationContainerRef<RootStackParamList>, "navigate">,
   destination: Destination,
 ): void {
-  if (destination === "today") navigation.navigate("Tabs", { screen: "Today" }, { pop: true });
-  else navigation.navigate(ROUTE_NAMES[destination], undefined, { pop: true });
+  if (destination === "today") {
+    const params = createTodayResetParams();
+    navigation.navigate("Tabs", { screen: "Today", params }, { pop: true });
+  } else {
+    navigation.navigate(ROUTE_NAMES[destination], undefined, { pop: true });
+  }
 }

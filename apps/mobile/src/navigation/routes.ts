@@ -4,9 +4,12 @@ import type { LocalDate } from "@ringlet/domain/dates/localDate";
 import type { GoalTemplate } from "@ringlet/domain/goals/goalTemplate";
 import type { HabitDraft } from "@ringlet/domain/habits/habitSchema";
 import type { TrackerType } from "@ringlet/domain/trackers/trackerSchema";
+import type { TodayFilter } from "@ringlet/store/today/todaySelectors";
+
+export type TodayTabParamList = Record<TodayFilter, undefined>;
 
 export type RootTabParamList = {
-  Today: undefined;
+  Today: NavigatorScreenParams<TodayTabParamList> | undefined;
   Home: undefined;
   Ideas: undefined;
   Year: undefined;

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { HabitIdea } from "@ringlet/ideas/ideaSchema";
 import { useTranslation } from "react-i18next";
+import { openDestination } from "../../navigation/openDestination";
 import { Button } from "../common/controls/Button";
 import { FirstStepCard } from "../common/ideas/FirstStepCard";
 import { ItemRow } from "../common/items/ItemRow";
@@ -12,7 +13,7 @@ import { IdeaDetailScreen } from "./IdeaDetailScreen";
 export function AddedHabitScreen({ idea, habitId }: { idea: HabitIdea; habitId: string }) {
   const { t } = useTranslation("ideas");
   const navigation = useNavigation();
-  const openToday = () => navigation.navigate("Tabs", { screen: "Today" }, { pop: true });
+  const openToday = () => openDestination(navigation, "today");
 
   return (
     <IdeaDetailScreen

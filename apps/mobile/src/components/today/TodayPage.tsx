@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAppDispatch, useToday } from "../../hooks/storeHooks";
 import { useFormatters } from "../../hooks/useFormatters";
+import type { TodayTabParamList } from "../../navigation/routes";
 import { ChipTabs } from "../common/controls/ChipTabs";
 import { AddItemButton } from "../common/items/AddItemButton";
 import { Screen } from "../common/layout/Screen";
@@ -15,10 +16,11 @@ import { TabHeader } from "../common/layout/TabHeader";
 import { DaySummaryCard } from "./DaySummaryCard";
 import { TodayList } from "./TodayList";
 import { useIsSummaryFixed } from "./useIsSummaryFixed";
+import { useResetOnDateChange } from "./useResetOnDateChange";
 
 const FILTERS: TodayFilter[] = ["all", ...ITEM_GROUPS];
 
-const FilterTabs = createBottomTabNavigator<Record<TodayFilter, undefined>>();
+const FilterTabs = createBottomTabNavigator<TodayTabParamList>();
 
 export function TodayPage() {
   const { t } = useTranslation("today");
@@ -27,6 +29,7 @@ export function TodayPage() {
   const today = useToday();
   const isSummaryFixed = useIsSummaryFixed();
 
+  useResetOnDateChange(today);
   useFocusEffect(
     useCallback(() => {
       return () => dispatch(itemsUnpinned());
