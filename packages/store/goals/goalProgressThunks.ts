@@ -1,6 +1,8 @@
 import { toDateTime } from "@ringlet/domain/dates/localDate";
 import { selectItemOfKind } from "../items/itemSelectors";
 import type { AppThunk } from "../storeTypes";
+import { itemPinned } from "../today/todaySlice";
+import { refreshToday } from "../today/todayThunks";
 import { selectGoalMilestones, selectMilestone } from "./milestoneSelectors";
 import { saveGoal } from "./saveGoal";
 
@@ -31,8 +33,11 @@ export function setGoalDoneAt(goalId: string, doneAt: string | null): AppThunk {
   };
 }
 
-export function completeGoal(goalId: string): AppThunk {
+/** With `shouldPin`, the goal keeps its position on Today after it is reached. */
+export function completeGoal(goalId: string, { shouldPin = false } = {}): AppThunk {
   return (dispatch, _getState, { clock }) => {
+    dispatch(refreshToday());
+    if (shouldPin) dispatch(itemPinned(goalId));
     dispatch(setGoalDoneAt(goalId, toDateTime(clock.getTimestamp())));
   };
 }

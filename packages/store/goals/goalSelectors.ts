@@ -11,7 +11,7 @@ import {
 } from "@ringlet/domain/goals/goalStatus";
 import { selectItemOfKind, selectItems } from "../items/itemSelectors";
 import type { RootState } from "../storeTypes";
-import { selectToday } from "../today/todaySlice";
+import { selectPinnedItemIds, selectToday } from "../today/todaySlice";
 import { selectGoalMilestones } from "./milestoneSelectors";
 
 /** Every goal, with the earliest due date first. */
@@ -38,6 +38,25 @@ export const selectGoalIdsReachedToday = createSelector(
     filterDoneOnDate(goals, today)
       .filter(({ archived }) => !archived)
       .map(({ id }) => id),
+);
+
+const selectDueOrReachedGoals = createSelector(
+  [selectGoals, selectDueGoalIds, selectGoalIdsReachedToday],
+  (goals, dueIds, reachedIds) =>
+    goals.filter(({ id }) => dueIds.includes(id) || reachedIds.includes(id)),
+);
+
+/** The goal rows of Today: due goals and pinned reached goals. */
+export const selectListedGoalIds = createSelector(
+  [selectDueOrReachedGoals, selectPinnedItemIds],
+  (goals, pinnedIds) =>
+    goals.filter(({ id, doneAt }) => doneAt === null || pinnedIds.includes(id)).map(({ id }) => id),
+);
+
+/** The goal rows behind "Done today". */
+export const selectCollapsedGoalIds = createSelector(
+  [selectGoalIdsReachedToday, selectPinnedItemIds],
+  (reachedIds, pinnedIds) => reachedIds.filter((id) => !pinnedIds.includes(id)),
 );
 
 /** Returns a new object on each call: compare it with `shallowEqual`. */

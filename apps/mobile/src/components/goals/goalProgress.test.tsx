@@ -1,7 +1,6 @@
 import type { Goal } from "@ringlet/domain/goals/goalSchema";
 import { createRecordMap } from "@ringlet/domain/records/recordMap";
 import { buildHabit, type UserDataOverrides } from "@ringlet/test/builders";
-import { TEST_DEVICE_SETTINGS } from "@ringlet/test/createTestServices";
 import { buildGoal, buildMilestones } from "@ringlet/test/goalBuilders";
 import {
   openRootTab,
@@ -129,6 +128,10 @@ describe("an overdue goal on Today", () => {
     expect(screen.getByText("1 goal is due")).toBeOnTheScreen();
   });
 
+  test("has no ring when it has milestones", () => {
+    expect(screen.queryByRole("checkbox")).toBeNull();
+  });
+
   test("is listed only under All", async () => {
     await pressTab("Habits");
 
@@ -147,21 +150,43 @@ test("Done today lists the day's milestones and reached goals", async () => {
   expect(screen.getByRole("button", { name: "Run 2 km, Milestone · Run a 5K" })).toBeOnTheScreen();
 });
 
-test("completing an item on Today re-renders no other row", async () => {
-  // `ItemRow` and `GoalRow` each read the locale once per render.
-  const getLocale = jest.fn(TEST_DEVICE_SETTINGS.getLocale);
-  const items = [
-    buildHabit(),
-    buildHabit({ id: "walk", name: "Walk" }),
-    buildGoal({ dueDate: "2027-10-14" }),
-  ];
-  await renderApp({
-    data: { items },
-    services: { deviceSettings: { ...TEST_DEVICE_SETTINGS, getLocale } },
+describe("a goal without milestones that is completed on Today", () => {
+  const getRing = () => screen.getByRole("checkbox", { name: "Run a 5K" });
+
+  beforeEach(async () => {
+    const items = [
+      buildGoal({ dueDate: "2027-10-14" }),
+      buildGoal({ id: "passport", title: "Renew my passport", dueDate: "2027-10-14" }),
+    ];
+    await renderApp({ data: { items } });
+    await pressControl("checkbox", "Run a 5K");
   });
-  getLocale.mockClear();
 
-  await pressControl("checkbox", "Read");
+  test("keeps its position", () => {
+    expect(screen.getAllByRole("checkbox")[0]).toBeChecked();
+  });
 
-  expect(getLocale).toHaveBeenCalledTimes(1);
+  test("is reopened by Undo", async () => {
+    await pressButton("Undo");
+
+    expect(getRing()).not.toBeChecked();
+  });
+
+  test("stays reached after a second press", async () => {
+    await pressControl("checkbox", "Run a 5K");
+
+    expect(getRing()).toBeChecked();
+  });
+
+  test("is not also listed under Done today", () => {
+    expect(screen.queryByRole("button", { name: /^Done today/ })).toBeNull();
+  });
+
+  test("moves behind Done today when the user leaves", async () => {
+    await openRootTab("Home");
+    await openRootTab("Today");
+
+    expect(screen.queryByText("Run a 5K")).toBeNull();
+    expect(screen.getByRole("button", { name: "Done today (1)" })).toBeCollapsed();
+  });
 });

@@ -17,7 +17,7 @@ export function TodayRow({ type, id }: TodayEntry): ReactElement {
     case "item":
       return <ItemRow itemId={id} isOnToday />;
     case "goal":
-      return <GoalRow goalId={id} />;
+      return <GoalRow goalId={id} isOnToday />;
     case "milestone":
       return <DoneMilestoneRow milestoneId={id} />;
     case "focus":

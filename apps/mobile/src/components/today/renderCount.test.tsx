@@ -1,4 +1,5 @@
 import { buildHabit } from "@ringlet/test/builders";
+import { buildGoal } from "@ringlet/test/goalBuilders";
 import { advanceTime, pressControl } from "@ringlet/test/interactions";
 import { listRenderedElements } from "@ringlet/test/listRenderedElements";
 import { renderApp } from "@ringlet/test/renderApp";
@@ -18,10 +19,10 @@ test.each([
   [1, ["Habit 3", "summary", "snackbar"]],
   [8, ["Habit 3", "snackbar"]],
 ])("with perDay %i, an increment renders only %j", async (perDay, expectedRegions) => {
-  const items = Array.from({ length: 10 }, (_, order) =>
+  const habits = Array.from({ length: 10 }, (_, order) =>
     buildHabit({ id: `habit-${order}`, name: `Habit ${order}`, order, perDay, target: 7 * perDay }),
   );
-  await renderApp({ data: { items } });
+  await renderApp({ data: { items: [...habits, buildGoal({ dueDate: "2027-10-14" })] } });
   await advanceTime(1000);
 
   const renderedElements = await listRenderedElements(() => pressControl("checkbox", /^Habit 3/));

@@ -1,6 +1,6 @@
 import { ITEM_GROUPS } from "@ringlet/domain/today/itemGroup";
 import { selectTodayFocusMinutes } from "@ringlet/store/focus/focusSelectors";
-import { selectDueGoalIds, selectGoalIdsReachedToday } from "@ringlet/store/goals/goalSelectors";
+import { selectCollapsedGoalIds, selectListedGoalIds } from "@ringlet/store/goals/goalSelectors";
 import { selectMilestoneIdsDoneToday } from "@ringlet/store/goals/milestoneSelectors";
 import type { RootState } from "@ringlet/store/storeTypes";
 import {
@@ -32,7 +32,7 @@ export function useListedGroups(filter: TodayFilter) {
     habits: useEntries("item", (state) => selectListedItemIds(state, "habits")),
     rooms: useEntries("item", (state) => selectListedItemIds(state, "rooms")),
     recurringItems: useEntries("item", (state) => selectListedItemIds(state, "recurringItems")),
-    goals: useEntries("goal", selectDueGoalIds),
+    goals: useEntries("goal", selectListedGoalIds),
   };
   return (filter === "all" ? ALL_GROUPS : [filter])
     .map((group) => ({ group, entries: entriesByGroup[group] }))
@@ -45,7 +45,7 @@ export function useDoneEntries(filter: TodayFilter): TodayEntry[] {
   const hasFocusTime = useAppSelector((state) => selectTodayFocusMinutes(state) > 0);
   const hasCheckIn = useTodayMood() !== undefined;
   const otherEntries = [
-    ...useEntries("goal", selectGoalIdsReachedToday),
+    ...useEntries("goal", selectCollapsedGoalIds),
     ...useEntries("milestone", selectMilestoneIdsDoneToday),
     ...(hasFocusTime ? [FOCUS_ENTRY] : []),
     ...useEntries("win", selectTodayWinIds),

@@ -9,9 +9,16 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { ITEM_ICONS } from "../../../theme/itemIcons";
 import { ListRow } from "../lists/ListRow";
 import { ProgressBar } from "../progress/ProgressBar";
+import { GoalRing } from "./GoalRing";
+
+type GoalRowProps = {
+  goalId: string;
+  /** On Today a goal without milestones has a ring. */
+  isOnToday?: boolean;
+};
 
 /** A goal with its progress. It re-renders only when its status or the date changes. */
-export const GoalRow = memo(function GoalRow({ goalId }: { goalId: string }) {
+export const GoalRow = memo(function GoalRow({ goalId, isOnToday = false }: GoalRowProps) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const today = useToday();
@@ -26,8 +33,10 @@ export const GoalRow = memo(function GoalRow({ goalId }: { goalId: string }) {
       icon={ITEM_ICONS[goal.icon]}
       hue={goal.hue}
       title={goal.title}
+      titleTone={isOnToday && goal.doneAt !== null ? "textSecondary" : "text"}
       subtitle={describeGoalStatus(status, today, formatters)}
       onPress={() => navigation.navigate("GoalDetail", { itemId: goalId })}
+      trailing={isOnToday && milestoneCount === 0 && <GoalRing goal={goal} />}
     >
       {hasProgressBar && <ProgressBar progress={percent / 100} hue={goal.hue} />}
     </ListRow>
