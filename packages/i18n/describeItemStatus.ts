@@ -10,15 +10,12 @@ import { joinDetails } from "./joinDetails";
 
 const t = i18n.getFixedT(null, "items");
 
+/** The characters that fit one line of a row's subtitle in a window 390 points wide. */
+const MAX_SUBTITLE_LENGTH = 34;
+
 /** The subtitle of an item's row on Today. */
 export function describeTodayStatus(status: ItemStatus, room: Room | undefined): string {
-  if (status.type === "habit") {
-    return joinDetails(
-      status.isOptional && t("onTrack"),
-      status.item.cue,
-      describePeriodProgress(status),
-    );
-  }
+  if (status.type === "habit") return describeTodayHabit(status);
   const overdueDayCount = getDayDifference(status.dueDate, status.date);
   const timing =
     overdueDayCount > 0
@@ -53,6 +50,17 @@ export function describeDueDate(
   if (dayCount === 0) return t("due.today");
   if (dayCount === 1) return t("due.tomorrow");
   return t("due.onDate", { date: formatters.formatShortDate(dueDate, today) });
+}
+
+/** The cue replaces the progress when both would not fit one line. */
+function describeTodayHabit(status: HabitStatus): string {
+  const { cue, target } = status.item;
+  const progress = describePeriodProgress(status);
+  if (status.isOptional) return joinDetails(t("onTrack"), progress);
+  const subtitle = joinDetails(cue, progress);
+  // Measured with the digits of `target`, so that a new count never removes the progress.
+  const maxLength = subtitle.length - `${status.periodProgress}`.length + `${target}`.length;
+  return cue && maxLength > MAX_SUBTITLE_LENGTH ? cue : subtitle;
 }
 
 function describePeriodProgress({ item, periodProgress }: HabitStatus): string {

@@ -31,13 +31,14 @@ export const ItemRow = memo(function ItemRow({ itemId, isOnToday = false }: Item
   const { item } = status;
   const name = getItemName(item);
   const { icon, hue } = getItemAppearance(item, room);
+  const isDimmed = status.state === "done" || (isOnToday && status.state === "onTrack");
 
   return (
     <ListRow
       icon={ITEM_ICONS[icon]}
       hue={hue}
       title={name}
-      titleTone={status.state === "done" ? "textSecondary" : "text"}
+      titleTone={isDimmed ? "textSecondary" : "text"}
       subtitle={
         isOnToday ? describeTodayStatus(status, room) : describeListStatus(status, formatters)
       }
