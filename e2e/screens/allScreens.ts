@@ -13,6 +13,7 @@ import { RECURRING_ITEM_SCREENS } from "./recurringItemScreens";
 import { REMINDER_SCREENS } from "./reminderScreens";
 import { ROOM_SCREENS } from "./roomScreens";
 import { SUPPORT_SCREENS } from "./supportScreens";
+import { TODAY_SCREENS } from "./todayScreens";
 import { TRACKER_SCREENS } from "./trackerScreens";
 import { WIN_SCREENS } from "./winScreens";
 import { YEAR_SCREENS } from "./yearScreens";
@@ -33,6 +34,7 @@ export const SCREENS = [
   ...REMINDER_SCREENS,
   ...ROOM_SCREENS,
   ...SUPPORT_SCREENS,
+  ...TODAY_SCREENS,
   ...TRACKER_SCREENS,
   ...WIN_SCREENS,
   ...YEAR_SCREENS,

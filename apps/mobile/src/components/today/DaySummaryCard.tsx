@@ -42,15 +42,18 @@ const SummaryContent = memo(function SummaryContent({ summary }: { summary: DayS
   const dueGoalCount = useAppSelector((state) => selectDueGoalIds(state).length);
   const isLargeText = useIsLargeText();
 
+  function describeRemaining() {
+    if (dueCount === 0 && dueGoalCount > 0) return t("summary.dueGoals", { count: dueGoalCount });
+    return totalCount === 0 ? t("summary.nothingDue") : t("summary.remaining", { count: dueCount });
+  }
+
   const summaryText = (
     <View accessible>
       <AppText variant="heading" {...SINGLE_LINE_PROPS}>
         {t(`summary.headline.${getProgressStage(summary, dueGoalCount)}`)}
       </AppText>
       <AppText variant="caption" tone="textSecondary" {...SINGLE_LINE_PROPS}>
-        {dueCount === 0 && dueGoalCount > 0
-          ? t("summary.dueGoals", { count: dueGoalCount })
-          : t("summary.remaining", { count: dueCount })}
+        {describeRemaining()}
       </AppText>
     </View>
   );

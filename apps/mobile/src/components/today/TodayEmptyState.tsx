@@ -17,13 +17,13 @@ export function TodayEmptyState({
     return (
       <EmptyState
         illustration={<RingMark size={112} isComplete />}
-        title={t("allDone.title")}
-        message={t("allDone.message")}
+        title={t(`allDone.${filter}.title`)}
+        message={t(`allDone.${filter}.message`)}
       />
     );
   }
   return (
-    <EmptyState title={t("empty.title")} message={t(`empty.${filter}`)}>
+    <EmptyState title={t(`empty.${filter}.title`)} message={t(`empty.${filter}.message`)}>
       <AddItemButton />
     </EmptyState>
   );

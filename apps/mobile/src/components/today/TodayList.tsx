@@ -1,21 +1,20 @@
-import { selectActiveSession } from "@ringlet/store/focus/focusSelectors";
 import type { TodayFilter } from "@ringlet/store/today/todaySelectors";
 import { useTranslation } from "react-i18next";
-import { useAppSelector } from "../../hooks/storeHooks";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { GroupedList } from "../common/lists/GroupedList";
 import { useCollapsibleSection } from "../common/lists/useCollapsibleSection";
-import { ActiveSessionCard } from "./ActiveSessionCard";
 import { DaySummaryCard } from "./DaySummaryCard";
+import { SessionCard } from "./SessionCard";
 import { TodayEmptyState } from "./TodayEmptyState";
 import { TodayRow } from "./TodayRow";
 import { useDoneEntries, useListedGroups } from "./todayEntryHooks";
 import { useIsSummaryFixed } from "./useIsSummaryFixed";
+import { useVisibleSession } from "./useVisibleSession";
 
 export function TodayList({ filter }: { filter: TodayFilter }) {
   const { t } = useTranslation("today");
   const isSummaryFixed = useIsSummaryFixed();
-  const activeSession = useAppSelector(selectActiveSession);
+  const session = useVisibleSession();
   const listedGroups = useListedGroups(filter);
   const doneEntries = useDoneEntries(filter);
 
@@ -38,10 +37,10 @@ export function TodayList({ filter }: { filter: TodayFilter }) {
   return (
     <GroupedList
       header={
-        (!isSummaryFixed || activeSession || isEmpty) && (
+        (!isSummaryFixed || session || isEmpty) && (
           <>
             {!isSummaryFixed && <DaySummaryCard />}
-            {activeSession && <ActiveSessionCard session={activeSession} />}
+            {session && <SessionCard session={session} />}
             {isEmpty && <TodayEmptyState filter={filter} isAllDone={isAllDone} />}
           </>
         )

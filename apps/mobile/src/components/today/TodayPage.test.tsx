@@ -66,7 +66,13 @@ test("acceptance check 4, weekly target: a habit that has met its target is not 
   expect(screen.getByText("Nothing due today")).toBeOnTheScreen();
 });
 
-test("a count is still there after a restart", async () => {
+test("without items, the summary does not imply finished work", async () => {
+  await renderApp();
+
+  expect(screen.getByText("Nothing is due")).toBeOnTheScreen();
+});
+
+test("a count persists across a restart", async () => {
   const app = await renderApp({ data: { items: [waterHabit] } });
   await pressControl("checkbox", /^Drink water/);
 
@@ -105,7 +111,7 @@ test("a tab lists only its own group", async () => {
   expect(listRingLabels()).toEqual(["Water the plants"]);
 });
 
-test("an overdue item says by how long", async () => {
+test("an overdue item shows the number of overdue days", async () => {
   await renderApp({ data: { items: [buildChore({ initialDoneDate: "2027-10-04" })] } });
 
   expect(screen.getByText("Due 3 days ago")).toBeOnTheScreen();
