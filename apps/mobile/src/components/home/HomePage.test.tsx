@@ -32,11 +32,11 @@ test("only the dismissed tip is gone after a restart", async () => {
   await openRootTab("Home");
   const initialTipCount = countTips();
 
-  await pressButton("Dismiss tip: One or two is plenty.");
+  await pressButton("Dismiss tip: Tick past days too.");
   await app.restartApp();
   await openRootTab("Home");
 
-  expect(screen.queryByText("One or two is plenty.")).toBeNull();
+  expect(screen.queryByText("Tick past days too.")).toBeNull();
   expect(countTips()).toBe(initialTipCount - 1);
 });
 
