@@ -29,7 +29,7 @@ export type IdeaLevel = z.infer<typeof ideaLevelSchema>;
 /** The fields that the habit editor saves. */
 export const habitDraftSchema = habitScheduleSchema.extend({
   name: createRequiredTextSchema(MAX_HABIT_NAME_LENGTH),
-  icon: iconNameSchema.default("circle-check"),
+  icon: iconNameSchema.default("repeat"),
   hue: hueSchema.default("blue"),
   cue: createOptionalTextSchema(40).default(null),
   reminderTime: localTimeSchema.nullable().default(null),
@@ -44,6 +44,10 @@ export const habitSchema = baseItemSchema.extend({
   order: z.int(),
   /** The date on which the habit was last restored or rescheduled; null if it never was. */
   scheduleStartDate: localDateSchema.nullable().default(null),
+  /** Earlier values of `perDay`, oldest first, each with the last date on which it applied. */
+  perDayHistory: z
+    .array(z.object({ endDate: localDateSchema, perDay: habitScheduleSchema.shape.perDay }))
+    .default([]),
   /** The date on which an offer of another idea level was last dismissed. */
   offerDismissedDate: localDateSchema.nullable().default(null),
 });

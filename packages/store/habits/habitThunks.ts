@@ -1,6 +1,9 @@
+import { getCompletionCount } from "@ringlet/domain/completions/completionLog";
 import { isSameSchedule } from "@ringlet/domain/habits/habitSchedule";
-import type { HabitDraft } from "@ringlet/domain/habits/habitSchema";
+import type { HabitDraft, HabitSchedule } from "@ringlet/domain/habits/habitSchema";
+import { getNextPerDayHistory } from "@ringlet/domain/habits/perDayHistory";
 import { getNextOrder } from "@ringlet/domain/records/ordering";
+import { selectCompletions } from "../completions/completionSelectors";
 import { selectItemOfKind } from "../items/itemSelectors";
 import { createItemIdentity, saveItems } from "../items/itemThunks";
 import type { AppThunk } from "../storeTypes";
@@ -21,10 +24,26 @@ export function updateHabit(habitId: string, draft: HabitDraft): AppThunk {
   return (dispatch, getState) => {
     const habit = selectItemOfKind(getState(), "habit", habitId);
     if (!habit) return;
-    const scheduleStartDate = isSameSchedule(habit, draft)
-      ? habit.scheduleStartDate
-      : dispatch(refreshToday());
-    dispatch(saveItems([{ ...habit, ...draft, scheduleStartDate }]));
+    if (isSameSchedule(habit, draft)) dispatch(saveItems([{ ...habit, ...draft }]));
+    else dispatch(rescheduleHabit(habitId, draft));
+  };
+}
+
+/** Saves `changes` as a schedule that starts today. */
+export function rescheduleHabit(
+  habitId: string,
+  changes: HabitSchedule & Partial<HabitDraft>,
+): AppThunk {
+  return (dispatch, getState) => {
+    const habit = selectItemOfKind(getState(), "habit", habitId);
+    if (!habit) return;
+    const today = dispatch(refreshToday());
+    const perDayHistory = getNextPerDayHistory(habit, {
+      nextPerDay: changes.perDay,
+      today,
+      todayCount: getCompletionCount(selectCompletions(getState()), habitId, today),
+    });
+    dispatch(saveItems([{ ...habit, ...changes, perDayHistory, scheduleStartDate: today }]));
   };
 }
 

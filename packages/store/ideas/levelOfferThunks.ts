@@ -1,5 +1,6 @@
 import { type Habit, habitScheduleSchema } from "@ringlet/domain/habits/habitSchema";
 import type { LevelOffer } from "@ringlet/ideas/levelOffers";
+import { rescheduleHabit } from "../habits/habitThunks";
 import { selectItemOfKind } from "../items/itemSelectors";
 import { saveItems } from "../items/itemThunks";
 import type { AppThunk } from "../storeTypes";
@@ -7,17 +8,14 @@ import { refreshToday } from "../today/todayThunks";
 
 /** Resets `scheduleStartDate` even if both levels have one schedule, so no second offer follows. */
 export function acceptLevelOffer(habitId: string, { level, name, schedule }: LevelOffer): AppThunk {
-  return (dispatch) => {
-    const scheduleStartDate = dispatch(refreshToday());
-    dispatch(patchHabit(habitId, { ...schedule, name, ideaLevel: level, scheduleStartDate }));
-  };
+  return rescheduleHabit(habitId, { ...schedule, name, ideaLevel: level });
 }
 
 /** Restores the fields that `acceptLevelOffer` sets to their values in `previousHabit`. */
 export function revertLevelChange(previousHabit: Habit): AppThunk {
-  const { id, name, ideaLevel, scheduleStartDate } = previousHabit;
+  const { id, name, ideaLevel, perDayHistory, scheduleStartDate } = previousHabit;
   const schedule = habitScheduleSchema.parse(previousHabit);
-  return patchHabit(id, { ...schedule, name, ideaLevel, scheduleStartDate });
+  return patchHabit(id, { ...schedule, name, ideaLevel, perDayHistory, scheduleStartDate });
 }
 
 export function dismissLevelOffer(habitId: string): AppThunk {

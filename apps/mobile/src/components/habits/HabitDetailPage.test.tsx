@@ -1,6 +1,6 @@
 import { buildCompletions, buildHabit } from "@ringlet/test/builders";
 import { TEST_DEVICE_SETTINGS } from "@ringlet/test/createTestServices";
-import { fireEventAsync, pressButton, pressControl } from "@ringlet/test/interactions";
+import { fireEventAsync, getButton, pressButton, pressControl } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
 import { screen } from "@testing-library/react-native";
 
@@ -123,14 +123,54 @@ describe("the stepper of a multi-count habit", () => {
     expect(getDayCell(12)).toHaveAccessibleName(/missed$/);
   });
 
-  test("completes the day in one press, and stops there", async () => {
-    await openDetail({ perDay: 8 });
+  test.each([
+    ["Done (8 of 8)", {}],
+    ["Mark all done", { "2027-10-12": 3 }],
+  ])("returns to a complete day after %s", async (buttonName, counts) => {
+    await openDetail({ perDay: 8, counts });
     await fireEventAsync(getDayCell(12), "press");
 
-    await pressButton("I did all 8");
+    await pressButton(buttonName);
 
-    expect(screen.getByText("8/8")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "One more" })).toBeDisabled();
+    expect(screen.queryByRole("button", { name: "One more" })).toBeNull();
+    expect(getDayCell(12)).toBeChecked();
+  });
+
+  test("stops at the full count", async () => {
+    await openDetail({ perDay: 8, counts: { "2027-10-12": 7 } });
+    await fireEventAsync(getDayCell(12), "press");
+
+    await pressButton("One more");
+
+    expect(getButton("One more")).toBeDisabled();
+  });
+});
+
+describe("after times per day rises from 2 to 3", () => {
+  beforeEach(async () => {
+    await openDetail({ perDay: 2, counts: { "2027-10-11": 1, "2027-10-12": 2 } });
+    await fireEventAsync(getDayCell(14), "press");
+    await pressButton("Done (2 of 2)");
+    await pressButton("Edit");
+    await pressButton("Increase Times per day");
+    await pressButton("Save");
+  });
+
+  test.each([12, 14])("the complete day %i October stays complete", (day) => {
+    expect(getDayCell(day)).toBeChecked();
+  });
+
+  test("a partial day stays partial", () => {
+    expect(getDayCell(11)).toHaveAccessibleName(/1 of 2$/);
+  });
+
+  test.each([
+    [11, "1/2"],
+    [14, "2/3"],
+  ])("the stepper of %i October shows %s", async (day, expectedText) => {
+    await fireEventAsync(getDayCell(day), "press");
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
 
@@ -147,11 +187,18 @@ test("Archive removes the habit from Today and keeps its history", async () => {
 describe("Delete", () => {
   const counts = { "2027-09-12": 1, "2027-10-12": 1 };
 
-  test("names the history, and keeps it when cancelled", async () => {
+  test("names the history that it removes", async () => {
+    await openDetail({ counts });
+
+    await pressButton("Delete");
+
+    expect(screen.getByText(/The 2 days you ticked go with it/)).toBeOnTheScreen();
+  });
+
+  test("keeps the history when cancelled", async () => {
     const app = await openDetail({ counts });
 
     await pressButton("Delete");
-    expect(screen.getByText(/The 2 days you ticked go with it/)).toBeOnTheScreen();
     await pressButton("Cancel");
 
     expect((await app.readStoredData()).completions).toEqual(app.initialCompletions);

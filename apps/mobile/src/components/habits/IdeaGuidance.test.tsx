@@ -11,7 +11,7 @@ const regularHabit = buildIdeaHabit("h-read", "regular");
 
 async function openDetail(habit: Habit, completions = {}) {
   const app = await renderApp({ data: { items: [habit], completions } });
-  await pressButton(/^Read /);
+  await pressButton(new RegExp(`^${habit.name}, `));
   return app;
 }
 
@@ -48,6 +48,32 @@ describe("after three weeks at the target", () => {
     await pressButton("Switch to Regular");
 
     expect(screen.queryByRole("button", { name: /^Switch to/ })).toBeNull();
+  });
+});
+
+describe("after accepting a level with more times per day", () => {
+  const habit = buildIdeaHabit("h-water", "easy");
+
+  async function acceptOffer() {
+    const doneDates = listDates({ startDate: "2027-09-20", endDate: "2027-10-10" });
+    const counts = Object.fromEntries(doneDates.map((date) => [date, habit.perDay]));
+    const app = await openDetail(habit, buildCompletions({ [habit.id]: counts }));
+    await pressButton("Switch to Regular");
+    return app;
+  }
+
+  test("a complete day stays complete", async () => {
+    await acceptOffer();
+
+    expect(screen.getByRole("checkbox", { name: / 5 October/ })).toBeChecked();
+  });
+
+  test("Undo restores perDayHistory", async () => {
+    const app = await acceptOffer();
+
+    await pressButton("Undo");
+
+    expect(Object.values((await app.readStoredData()).items)).toEqual([habit]);
   });
 });
 

@@ -1,6 +1,5 @@
 import type { Hue } from "@ringlet/domain/appearance/appearanceSchema";
 import type { LocalDate } from "@ringlet/domain/dates/localDate";
-import { type CompletableItem, getRequiredCount } from "@ringlet/domain/items/itemSchema";
 import { setCompletionCount } from "@ringlet/store/completions/completionThunks";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
@@ -17,20 +16,25 @@ import { BottomSheet } from "../overlays/BottomSheet";
 import { ProgressRing } from "../progress/ProgressRing";
 
 type DayCountSheetProps = {
-  item: CompletableItem;
+  itemId: string;
   hue: Hue;
   date: LocalDate;
   count: number;
+  total: number;
+  /** Records `total` and closes the sheet. */
+  onComplete(): void;
   onMarkMissed?(): void;
   onClose(): void;
 };
 
 /** Edits one day's count of a habit that is done several times a day. Each change is saved at once. */
 export function DayCountSheet({
-  item,
+  itemId,
   hue,
   date,
   count,
+  total,
+  onComplete,
   onMarkMissed,
   onClose,
 }: DayCountSheetProps) {
@@ -38,9 +42,8 @@ export function DayCountSheet({
   const { formatDate } = useFormatters();
   const { hues, ringStrokeWidth } = useTheme();
   const dispatch = useAppDispatch();
-  const total = getRequiredCount(item);
   useAnnouncement(t("fraction", { value: count, total }), { shouldInterrupt: true });
-  const setCount = (nextCount: number) => dispatch(setCompletionCount(item.id, date, nextCount));
+  const setCount = (nextCount: number) => dispatch(setCompletionCount(itemId, date, nextCount));
 
   return (
     <BottomSheet title={formatDate(date, "weekdayDayMonth")} onClose={onClose}>
@@ -69,16 +72,23 @@ export function DayCountSheet({
           onPress={() => setCount(count + 1)}
         />
       </View>
-      <Button
-        variant="secondary"
-        label={t("history.fill", { total })}
-        isDisabled={count >= total}
-        onPress={() => setCount(total)}
-      />
       {onMarkMissed && (
         <Button variant="secondary" label={t("history.markMissed")} onPress={onMarkMissed} />
       )}
-      <Button label={t("actions.done")} onPress={onClose} />
+      {/* One row, so that the stepper does not move when the second button appears. */}
+      <View className="flex-row flex-wrap gap-3">
+        {count > 0 && count < total && (
+          <View className="max-w-full grow">
+            <Button variant="secondary" label={t("history.markAllDone")} onPress={onComplete} />
+          </View>
+        )}
+        <View className="max-w-full grow">
+          <Button
+            label={count === 0 ? t("history.doneInFull", { total }) : t("actions.done")}
+            onPress={count === 0 ? onComplete : onClose}
+          />
+        </View>
+      </View>
     </BottomSheet>
   );
 }

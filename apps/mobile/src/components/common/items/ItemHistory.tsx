@@ -5,7 +5,7 @@ import {
   listDoneDates,
 } from "@ringlet/domain/completions/completionLog";
 import { addDays, getMonthKey } from "@ringlet/domain/dates/localDate";
-import { type CompletableItem, getRequiredCount } from "@ringlet/domain/items/itemSchema";
+import type { CompletableItem } from "@ringlet/domain/items/itemSchema";
 import {
   selectCompletions,
   selectDoneDateCount,
@@ -34,10 +34,15 @@ export function ItemHistory({ item, hue }: { item: CompletableItem; hue: Hue }) 
   const cursor = usePeriodCursor("month");
   const completions = useAppSelector(selectCompletions);
   const totalCount = useAppSelector((state) => selectDoneDateCount(state, item.id));
-  const { sheetDate, closeSheet, handlePressDate, handleMarkMissed } = useItemHistory(
-    item,
-    completions,
-  );
+  const {
+    sheetDate,
+    closeSheet,
+    getRequiredCountOn,
+    getMaxCountOn,
+    handlePressDate,
+    handleCompleteDate,
+    handleMarkMissed,
+  } = useItemHistory(item, completions);
 
   const { startDate } = cursor.range;
   const yesterday = addDays(today, -1);
@@ -55,7 +60,7 @@ export function ItemHistory({ item, hue }: { item: CompletableItem; hue: Hue }) 
               today={today}
               hue={hue}
               completion={getCompletion(completions, item.id, date)}
-              requiredCount={getRequiredCount(item)}
+              requiredCount={getRequiredCountOn(date)}
               onPress={() => handlePressDate(date)}
               onMarkMissed={() => handleMarkMissed(date)}
             />
@@ -90,10 +95,12 @@ export function ItemHistory({ item, hue }: { item: CompletableItem; hue: Hue }) 
       </Grid>
       {sheetDate !== null && (
         <DayCountSheet
-          item={item}
+          itemId={item.id}
           hue={hue}
           date={sheetDate}
           count={getCompletionCount(completions, item.id, sheetDate)}
+          total={getMaxCountOn(sheetDate)}
+          onComplete={() => handleCompleteDate(sheetDate)}
           onMarkMissed={sheetDate < today ? () => handleMarkMissed(sheetDate) : undefined}
           onClose={closeSheet}
         />

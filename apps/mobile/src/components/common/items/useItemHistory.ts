@@ -4,6 +4,7 @@ import {
   getCompletionCount,
 } from "@ringlet/domain/completions/completionLog";
 import type { LocalDate } from "@ringlet/domain/dates/localDate";
+import { getPerDayOn } from "@ringlet/domain/habits/perDayHistory";
 import { type CompletableItem, getRequiredCount } from "@ringlet/domain/items/itemSchema";
 import {
   markDateMissed,
@@ -26,6 +27,16 @@ export function useItemHistory(item: CompletableItem, completions: CompletionLog
   const showSnackbar = useShowSnackbar();
   const playHaptic = useCompletionHaptic();
   const [sheetDate, setSheetDate] = useState<LocalDate | null>(null);
+
+  /** Returns the count from which the grid shows `date` as complete. */
+  function getRequiredCountOn(date: LocalDate): number {
+    return item.kind === "habit" ? getPerDayOn(item, date) : 1;
+  }
+
+  /** Today accepts counts up to the current `perDay`, even if it was complete before that rose. */
+  function getMaxCountOn(date: LocalDate): number {
+    return date === today ? getRequiredCount(item) : getRequiredCountOn(date);
+  }
 
   /** The action restores the Completion that `date` had in this render. */
   function createUndoAction(date: LocalDate): Action {
@@ -54,17 +65,30 @@ export function useItemHistory(item: CompletableItem, completions: CompletionLog
     });
   }
 
+  function handleCompleteDate(date: LocalDate) {
+    setSheetDate(null);
+    dispatch(setCompletionCount(item.id, date, getMaxCountOn(date)));
+    playHaptic();
+  }
+
   function handlePressDate(date: LocalDate) {
     showSnackbar(null);
-    if (getRequiredCount(item) > 1) {
+    if (getMaxCountOn(date) > 1) {
       setSheetDate(date);
     } else if (getCompletionCount(completions, item.id, date) > 0) {
       clearDate(date);
     } else {
-      dispatch(setCompletionCount(item.id, date, 1));
-      playHaptic();
+      handleCompleteDate(date);
     }
   }
 
-  return { sheetDate, closeSheet: () => setSheetDate(null), handlePressDate, handleMarkMissed };
+  return {
+    sheetDate,
+    closeSheet: () => setSheetDate(null),
+    getRequiredCountOn,
+    getMaxCountOn,
+    handlePressDate,
+    handleCompleteDate,
+    handleMarkMissed,
+  };
 }
