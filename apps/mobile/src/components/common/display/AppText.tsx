@@ -1,3 +1,4 @@
+import type { Ref } from "react";
 import { Text, type TextProps } from "react-native";
 import { useTheme } from "../../../theme/ThemeScope";
 import type { ColorToken, Theme } from "../../../theme/theme";
@@ -18,7 +19,11 @@ const VARIANTS = {
   micro: { font: "label", className: "text-micro", maxScale: 1.2 },
 } satisfies Record<string, VariantStyle>;
 
-type AppTextProps = TextProps & { variant?: keyof typeof VARIANTS; tone?: ColorToken };
+type AppTextProps = TextProps & {
+  ref?: Ref<Text>;
+  variant?: keyof typeof VARIANTS;
+  tone?: ColorToken;
+};
 
 export function AppText({
   variant = "body",

@@ -1,12 +1,12 @@
-import { NavigationContext } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, use, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../controls/IconButton";
 import { AppText } from "../display/AppText";
 import { ModalLayer } from "./ModalLayer";
+import { useCloseOnNavigation } from "./useCloseOnNavigation";
 
 type BottomSheetProps = { title: string; onClose(): void; children: ReactNode };
 
@@ -14,12 +14,7 @@ type BottomSheetProps = { title: string; onClose(): void; children: ReactNode };
 export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const navigation = use(NavigationContext);
-
-  // A native modal would stay above a screen that a link, shortcut or reminder opens.
-  useEffect(() => navigation?.addListener("blur", onClose), [navigation, onClose]);
-  // An editor with unsaved changes stays focused, and shows a dialog that the sheet would cover.
-  useEffect(() => navigation?.addListener("beforeRemove", onClose), [navigation, onClose]);
+  useCloseOnNavigation(onClose);
 
   return (
     <ModalLayer label={title} position="bottom" onClose={onClose}>

@@ -1,68 +1,48 @@
-import { createContext, type ReactNode, useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView } from "react-native";
+import { NavigationContext } from "@react-navigation/native";
+import { type ContextType, createContext, type ReactNode, use, useState } from "react";
+import { Keyboard } from "react-native";
 import { useRequiredContext } from "../../../hooks/useRequiredContext";
-import { Button } from "../controls/Button";
-import { AppText } from "../display/AppText";
-import { Card } from "../layout/Card";
-import { DialogLayer } from "./DialogLayer";
+import { ConfirmDialog, type ConfirmOptions } from "./ConfirmDialog";
 
-type ConfirmOptions = {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
+type ConfirmRequest = {
+  options: ConfirmOptions;
+  /** The navigation object of the requesting screen; undefined outside the navigator. */
+  navigation: ContextType<typeof NavigationContext>;
+  resolve(isConfirmed: boolean): void;
 };
-type ConfirmRequest = ConfirmOptions & { resolve(isConfirmed: boolean): void };
-type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
-const ConfirmContext = createContext<Confirm | null>(null);
+const ConfirmContext = createContext<((request: ConfirmRequest) => void) | null>(null);
 
-/** Returns a function that asks before a destructive action, and resolves to the answer. */
-export function useConfirm(): Confirm {
-  return useRequiredContext(ConfirmContext, "ConfirmProvider");
+/**
+ * Returns a function that asks before a destructive action, and resolves to the answer. It resolves
+ * to false if the calling screen is left first.
+ */
+export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
+  const setRequest = useRequiredContext(ConfirmContext, "ConfirmProvider");
+  const navigation = use(NavigationContext);
+
+  return (options) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setRequest({ options, navigation, resolve }));
+  };
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
-
-  const confirm = useCallback<Confirm>((options) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setRequest({ ...options, resolve }));
-  }, []);
 
   function closeDialog(isConfirmed: boolean) {
     request?.resolve(isConfirmed);
-    setRequest(null);
+    // The navigation event that cancels `request` may already have made a newer request.
+    setRequest((latestRequest) => (latestRequest === request ? null : latestRequest));
   }
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={setRequest}>
       {children}
       {request && (
-        <DialogLayer label={request.title} position="center" onClose={() => closeDialog(false)}>
-          <Card className="w-full max-w-96 shrink">
-            <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-5">
-              <AppText role="heading" variant="heading">
-                {request.title}
-              </AppText>
-              <AppText tone="textSecondary" className="mb-3">
-                {request.message}
-              </AppText>
-              <Button
-                variant="danger"
-                label={request.confirmLabel}
-                onPress={() => closeDialog(true)}
-              />
-              <Button
-                variant="secondary"
-                label={request.cancelLabel ?? t("actions.cancel")}
-                onPress={() => closeDialog(false)}
-              />
-            </ScrollView>
-          </Card>
-        </DialogLayer>
+        <NavigationContext value={request.navigation}>
+          <ConfirmDialog {...request.options} onClose={closeDialog} />
+        </NavigationContext>
       )}
     </ConfirmContext>
   );

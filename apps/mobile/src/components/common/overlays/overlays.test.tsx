@@ -1,7 +1,10 @@
 import { buildHabit } from "@ringlet/test/builders";
+import type { TestServices } from "@ringlet/test/createTestServices";
 import {
   enterText,
+  fireEventAsync,
   flushPendingWork,
+  getHeading,
   openSection,
   pressButton,
   pressControl,
@@ -9,7 +12,61 @@ import {
 import { renderApp } from "@ringlet/test/renderApp";
 import { recordAnnouncements } from "@ringlet/test/systemInteractions";
 import { act, screen } from "@testing-library/react-native";
-import { Keyboard, Modal, Platform } from "react-native";
+import { AccessibilityInfo, Keyboard, Modal, Platform } from "react-native";
+
+async function openLink({ incomingLinks }: TestServices, url: string) {
+  await act(async () => incomingLinks.emitUrl(url));
+  await flushPendingWork();
+}
+
+describe("a confirmation", () => {
+  async function openDeleteConfirmation() {
+    const { services } = await renderApp({ data: { items: [buildHabit()] } });
+    await pressButton(/^Read, /);
+    await pressButton("Delete");
+    return services;
+  }
+
+  async function openDiscardConfirmation() {
+    const { services } = await renderApp();
+    await openSection("Habits");
+    await pressButton("Add habit");
+    await enterText("Name", "Stretch");
+    await pressButton("Back");
+    return services;
+  }
+
+  test.each([
+    ["Delete for good", "ringlet://focus", openDeleteConfirmation],
+    ["Delete for good", "ringlet://today", openDeleteConfirmation],
+    ["Discard", "ringlet://focus", openDiscardConfirmation],
+  ])("with %s is cancelled by the link %s", async (name, url, openConfirmation) => {
+    const services = await openConfirmation();
+
+    await openLink(services, url);
+
+    expect(screen.queryByRole("button", { name })).toBeNull();
+  });
+
+  test("that a link requests again continues to the link's screen", async () => {
+    await openLink(await openDiscardConfirmation(), "ringlet://today");
+
+    await pressButton("Discard");
+
+    expect(getHeading("Today")).toBeOnTheScreen();
+  });
+
+  if (Platform.OS === "ios") {
+    test("moves VoiceOver's focus to its heading after layout", async () => {
+      await openDeleteConfirmation();
+      const sendEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+
+      await fireEventAsync(getHeading("Delete “Read”?"), "layout");
+
+      expect(sendEvent.mock.calls).toMatchObject([[{ props: { role: "heading" } }, "focus"]]);
+    });
+  }
+});
 
 describe("a link that leaves an unsaved editor while its sheet is open", () => {
   async function openLinkOverSheet() {
@@ -18,8 +75,7 @@ describe("a link that leaves an unsaved editor while its sheet is open", () => {
     await pressButton("Add habit");
     await enterText("Name", "Stretch");
     await pressButton("Choose an icon");
-    await act(async () => services.incomingLinks.emitUrl("ringlet://today"));
-    await flushPendingWork();
+    await openLink(services, "ringlet://today");
   }
 
   test("replaces the sheet with the confirmation", async () => {
