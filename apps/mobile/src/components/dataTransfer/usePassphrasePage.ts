@@ -26,7 +26,7 @@ export function usePassphrasePage() {
   const showSnackbar = useShowSnackbar();
   const [saveStatus, setSaveStatus] = useState<"idle" | "pending" | "failed">("idle");
 
-  const { form, handleSave, closeEditor, allowRetry } = useEditorForm({
+  const { form, handleSave, closeEditor, allowNextSave } = useEditorForm({
     schema: fieldsSchema.refine(({ passphrase, confirmation }) => passphrase === confirmation, {
       path: ["confirmation"],
       message: t("passphrase.mismatch"),
@@ -42,7 +42,7 @@ export function usePassphrasePage() {
       await dispatch(thunk);
     } catch {
       setSaveStatus("failed");
-      allowRetry();
+      allowNextSave();
       return;
     }
     showSnackbar({ message: successMessage });

@@ -1,5 +1,5 @@
 import type { Ref } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import { Platform, TextInput, type TextInputProps } from "react-native";
 import { useTheme } from "../../../theme/ThemeScope";
 import { useIsContentLocked } from "../appLock/useIsContentLocked";
 
@@ -16,6 +16,8 @@ export function AppTextInput({ className = "", style, ...inputProps }: AppTextIn
       readOnly={isLocked}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accentText}
+      // iOS ignores `cursorColor`. On Android, an opaque `selectionColor` would obscure the text.
+      selectionColor={Platform.select({ ios: colors.accentText })}
       className={`min-w-0 py-3 text-body text-primary ${className}`}
       style={[{ fontFamily: fonts.body }, style]}
       {...inputProps}

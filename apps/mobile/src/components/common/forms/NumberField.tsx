@@ -1,3 +1,4 @@
+import { normalizeDigits } from "@ringlet/domain/trackers/normalizeDigits";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
@@ -24,7 +25,8 @@ type NumberFieldProps = {
  * integer in place of the field's own limit.
  */
 function parseInteger(text: string): number {
-  return /^\d+$/.test(text.trim()) ? Math.min(Number(text), Number.MAX_SAFE_INTEGER) : Number.NaN;
+  const digits = normalizeDigits(text).trim();
+  return /^\d+$/.test(digits) ? Math.min(Number(digits), Number.MAX_SAFE_INTEGER) : Number.NaN;
 }
 
 /** A whole number that is typed or stepped. */

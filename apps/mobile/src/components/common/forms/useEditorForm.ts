@@ -1,14 +1,15 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import type { FieldValues } from "react-hook-form";
-import { useConfirmDiscard } from "./useConfirmDiscard";
+import { useTranslation } from "react-i18next";
+import { useConfirm } from "../overlays/ConfirmProvider";
 import { useValidatedForm, type ValidatedFormOptions } from "./useValidatedForm";
 
 type EditorFormOptions<Values extends FieldValues, Output> = ValidatedFormOptions<
   Values,
   Output
 > & {
-  /** Saves the valid values and leaves the screen. It is called again only after `allowRetry`. */
+  /** Saves the valid values. It is called again only after `allowNextSave`. */
   onSave(values: Output): void;
 };
 
@@ -17,10 +18,20 @@ export function useEditorForm<Values extends FieldValues, Output>({
   onSave,
   ...formOptions
 }: EditorFormOptions<Values, Output>) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
+  const confirm = useConfirm();
   const form = useValidatedForm(formOptions);
   const isFinished = useRef(false);
+
+  function confirmDiscard() {
+    return confirm({
+      title: t("discard.title"),
+      message: t("discard.message"),
+      confirmLabel: t("discard.confirm"),
+      cancelLabel: t("discard.cancel"),
+    });
+  }
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
     if (isFinished.current || (await confirmDiscard())) navigation.dispatch(data.action);
@@ -38,10 +49,10 @@ export function useEditorForm<Values extends FieldValues, Output>({
     navigation.goBack();
   }
 
-  /** Enables saving again, after an asynchronous save has failed. */
-  function allowRetry() {
+  /** Enables saving again on a screen that stays open, as after a failed save. */
+  function allowNextSave() {
     isFinished.current = false;
   }
 
-  return { form, handleSave, closeEditor, allowRetry };
+  return { form, handleSave, closeEditor, allowNextSave };
 }
