@@ -28,6 +28,30 @@ export const HABIT_SCREENS: ScreenDefinition[] = [
       await app.pressControl("checkbox", /13 October/);
     },
   },
+  {
+    name: "habit-day-count-partial",
+    async open(app) {
+      await app.pressButton(/^Drink water/);
+      await app.pressControl("checkbox", /13 October/);
+      await app.pressButton("One fewer");
+    },
+  },
+  {
+    name: "habit-day-count-empty",
+    async open(app) {
+      await app.pressButton(/^Drink water/);
+      await app.pressControl("checkbox", /13 October/);
+      await app.pressButton("Mark missed");
+      await app.pressControl("checkbox", /13 October/);
+    },
+  },
+  {
+    name: "habit-editor-new",
+    async open(app) {
+      await app.openSection("Habits");
+      await app.pressButton("Add habit");
+    },
+  },
   { name: "habit-editor", open: openEditor },
   {
     name: "habit-editor-custom",

@@ -45,6 +45,19 @@ export function getMaxReachableTarget({ period, perDay, weekdays }: HabitSchedul
   return dayCounts[period] * perDay;
 }
 
+/**
+ * Returns `schedule` on `weekdays`. A target that needs every scheduled day still does; any other
+ * target is lowered if it no longer fits. An empty mask keeps the target.
+ */
+export function applyWeekdays(schedule: HabitSchedule, weekdays: number): HabitSchedule {
+  const nextSchedule = { ...schedule, weekdays };
+  if (weekdays === 0) return nextSchedule;
+  const maxTarget = getMaxReachableTarget(nextSchedule);
+  const needsEveryDay = schedule.target === getMaxReachableTarget(schedule);
+  const target = needsEveryDay ? maxTarget : Math.min(schedule.target, maxTarget);
+  return { ...nextSchedule, target };
+}
+
 export type TargetIssue = {
   reason: "belowPerDay" | "aboveLimit" | "unreachable";
   suggestedTarget: number;

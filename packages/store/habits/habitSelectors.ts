@@ -1,4 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { hueSchema } from "@ringlet/domain/appearance/appearanceSchema";
 import { sortByOrder } from "@ringlet/domain/records/ordering";
 import { selectItems } from "../items/itemSelectors";
 
@@ -13,4 +14,10 @@ export const selectActiveHabits = createSelector([selectHabits], (habits) =>
 
 export const selectArchivedHabits = createSelector([selectHabits], (habits) =>
   habits.filter((habit) => habit.archived),
+);
+
+/** The default hue of a new habit. Consecutive habits cycle through the hues. */
+export const selectNextHabitHue = createSelector(
+  [selectHabits],
+  (habits) => hueSchema.options[habits.length % hueSchema.options.length] ?? "blue",
 );

@@ -56,6 +56,27 @@ test("a new habit is saved with every field", async () => {
   ]);
 });
 
+test("consecutive new habits have different hues", async () => {
+  const app = await openNewEditor();
+  await enterText("Name", "Read");
+  await pressButton("Save");
+
+  await pressButton("Add habit");
+  await enterText("Name", "Walk");
+  await pressButton("Save");
+
+  expect(await readStoredItems(app)).toMatchObject([{ hue: "amber" }, { hue: "rose" }]);
+});
+
+test.each(["١٢", "۱۲"])("a number field reads the digits %s", async (text) => {
+  const app = await openEditor(customHabit);
+
+  await enterText("Target", text);
+  await pressButton("Save");
+
+  expect(await readStoredItems(app)).toMatchObject([{ target: 12 }]);
+});
+
 test("a double press on Save creates one habit", async () => {
   const app = await openNewEditor();
   await enterText("Name", "Read");
@@ -93,6 +114,36 @@ test("a schedule without a weekday is not saved", async () => {
 
   expect(screen.getByRole("alert")).toHaveTextContent("Days: choose at least one.");
   expect(await readStoredItems(app)).toEqual([thursdayHabit]);
+});
+
+describe("choosing weekdays", () => {
+  const MONDAY_TO_FRIDAY = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday"];
+
+  test.each([
+    ["Every day", ["Tuesday", "Thursday", "Saturday", "Sunday"], "3"],
+    ["Weekdays", ["Saturday"], "6"],
+    ["Weekdays", [...MONDAY_TO_FRIDAY, "Saturday", "Sunday"], "2"],
+    ["3 times a week", MONDAY_TO_FRIDAY, "2"],
+    ["3 times a week", [...MONDAY_TO_FRIDAY, "Monday", "Friday"], "3"],
+  ])("from %s, toggling %j makes the target %s", async (preset, weekdays, expectedTarget) => {
+    await openEditor(buildHabit());
+    await pressControl("radio", preset);
+    await pressControl("radio", "Custom");
+
+    for (const weekday of weekdays) await pressControl("checkbox", weekday);
+
+    expect(screen.getByLabelText("Target")).toHaveDisplayValue(expectedTarget);
+  });
+
+  test("keeps a typed target that still fits", async () => {
+    await openEditor(buildHabit());
+    await pressControl("radio", "Custom");
+    await enterText("Target", "4");
+
+    await pressControl("checkbox", "Sunday");
+
+    expect(screen.getByLabelText("Target")).toHaveDisplayValue("4");
+  });
 });
 
 test("a preset keeps the times per day, and is read back as a sentence", async () => {

@@ -18,8 +18,14 @@ export const ScheduleFields = memo(function ScheduleFields({
   form: UseFormReturn<HabitDraft>;
 }) {
   const { t } = useTranslation("habits");
-  const { schedule, preset, updateSchedule, handlePresetChange, handlePerDayChange } =
-    useScheduleFields(form);
+  const {
+    schedule,
+    preset,
+    updateSchedule,
+    handlePresetChange,
+    handleWeekdaysChange,
+    handlePerDayChange,
+  } = useScheduleFields(form);
 
   return (
     <>
@@ -31,10 +37,7 @@ export const ScheduleFields = memo(function ScheduleFields({
       />
       {preset === "custom" && (
         <>
-          <WeekdaysField
-            mask={schedule.weekdays}
-            onChange={(weekdays) => updateSchedule({ weekdays })}
-          />
+          <WeekdaysField mask={schedule.weekdays} onChange={handleWeekdaysChange} />
           <ChoiceField
             label={t("editor.period")}
             options={periodSchema.options.map((value) => ({

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { getPresetSchedule } from "@ringlet/domain/habits/habitSchedule";
 import { type HabitDraft, habitDraftSchema } from "@ringlet/domain/habits/habitSchema";
+import { selectNextHabitHue } from "@ringlet/store/habits/habitSelectors";
 import { createHabit, updateHabit } from "@ringlet/store/habits/habitThunks";
 import { selectItemOfKind } from "@ringlet/store/items/itemSelectors";
 import { useTranslation } from "react-i18next";
@@ -20,6 +21,7 @@ export function useHabitEditorPage(params: RootStackParamList["HabitEditor"]) {
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
   const habit = useAppSelector((state) => selectItemOfKind(state, "habit", params?.itemId));
+  const hue = useAppSelector(selectNextHabitHue);
 
   function saveDraft(draft: HabitDraft) {
     if (habit) {
@@ -37,7 +39,7 @@ export function useHabitEditorPage(params: RootStackParamList["HabitEditor"]) {
 
   const { form, handleSave } = useEditorForm<HabitDraft, HabitDraft>({
     schema: habitDraftSchema,
-    defaultValues: { ...(habit ?? EMPTY_DRAFT), ...params?.draft },
+    defaultValues: { ...EMPTY_DRAFT, hue, ...habit, ...params?.draft },
     fieldLabels: {
       name: t("editor.name"),
       cue: t("editor.cue"),

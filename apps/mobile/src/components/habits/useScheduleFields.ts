@@ -1,6 +1,8 @@
 import {
+  applyWeekdays,
   findSchedulePreset,
   getPresetSchedule,
+  isSameSchedule,
   rescaleTarget,
   type SchedulePreset,
 } from "@ringlet/domain/habits/habitSchedule";
@@ -23,6 +25,8 @@ export function useScheduleFields(form: UseFormReturn<HabitDraft>) {
   );
   // The field holds NaN or a number out of range while it is being typed.
   const lastValidPerDay = useRef(perDay);
+  // Consecutive weekday changes all start from this schedule, so their order has no effect.
+  const weekdaysBaseSchedule = useRef(schedule);
 
   function updateSchedule(changes: Partial<HabitSchedule>) {
     for (const name of habitScheduleSchema.keyof().options) {
@@ -38,6 +42,15 @@ export function useScheduleFields(form: UseFormReturn<HabitDraft>) {
       updateSchedule(getPresetSchedule(nextPreset, lastValidPerDay.current));
   }
 
+  function handleWeekdaysChange(nextWeekdays: number) {
+    const currentSchedule = { ...schedule, perDay: lastValidPerDay.current };
+    const expectedSchedule = applyWeekdays(weekdaysBaseSchedule.current, weekdays);
+    const hasOtherFieldChanged = !isSameSchedule(currentSchedule, expectedSchedule);
+    if (hasOtherFieldChanged) weekdaysBaseSchedule.current = currentSchedule;
+    const nextSchedule = applyWeekdays(weekdaysBaseSchedule.current, nextWeekdays);
+    updateSchedule({ weekdays: nextWeekdays, target: nextSchedule.target });
+  }
+
   function handlePerDayChange(nextPerDay: number) {
     if (!habitScheduleSchema.shape.perDay.safeParse(nextPerDay).success) return;
     if (!Number.isNaN(target))
@@ -45,5 +58,12 @@ export function useScheduleFields(form: UseFormReturn<HabitDraft>) {
     lastValidPerDay.current = nextPerDay;
   }
 
-  return { schedule, preset, updateSchedule, handlePresetChange, handlePerDayChange };
+  return {
+    schedule,
+    preset,
+    updateSchedule,
+    handlePresetChange,
+    handleWeekdaysChange,
+    handlePerDayChange,
+  };
 }
