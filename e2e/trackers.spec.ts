@@ -10,7 +10,7 @@ test("a new savings tracker is reached by a typed amount and a press", async ({ 
   await app.pressButton("Save");
 
   await app.pressButton("Log savings");
-  await app.enterText("Amount", "12,5");
+  await app.enterText("Amount (£)", "12,5");
   await app.page.keyboard.press("Enter");
   await app.pressButton("+1");
   await app.pressButton("Back");

@@ -11,13 +11,14 @@ async function openTrackerDetail(app: PreviewApp, name: string) {
 async function enterSavingsAmount(app: PreviewApp, amount: string) {
   await openTrackerDetail(app, "A new bike");
   await app.pressButton("Log savings");
-  await app.enterText("Amount", amount);
+  await app.enterText("Amount (£)", amount);
 }
 
 export const TRACKER_SCREENS: ScreenDefinition[] = [
   { name: "trackers", open: openTrackers },
   { name: "trackers-empty", parameters: { scenario: "empty" }, open: openTrackers },
   { name: "tracker-detail", open: (app) => openTrackerDetail(app, "A new bike") },
+  { name: "tracker-with-unit", open: (app) => openTrackerDetail(app, "First aid") },
   { name: "tracker-without-target", open: (app) => openTrackerDetail(app, "Guitar") },
   { name: "tracker-binary", open: (app) => openTrackerDetail(app, "See the northern lights") },
   {

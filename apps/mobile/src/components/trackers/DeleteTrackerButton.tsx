@@ -17,7 +17,5 @@ export function DeleteTrackerButton({ tracker, stepCount }: DeleteTrackerButtonP
     onDelete: () => dispatch(trackersDeleted([tracker.id])),
   });
 
-  return (
-    <Button variant="danger" icon={Trash} label={t("actions.delete")} onPress={handleDelete} />
-  );
+  return <Button variant="danger" icon={Trash} label={t("delete.action")} onPress={handleDelete} />;
 }

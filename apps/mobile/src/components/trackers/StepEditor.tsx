@@ -26,6 +26,8 @@ export function StepEditor({ status, step }: { status: TrackerStatus; step: Trac
     step,
   );
   const { tracker } = status;
+  const { unit } = tracker;
+  const amountLabel = t(operationField.value === "setTotal" ? "step.newTotal" : "step.amount");
   const operationOptions = stepOperationSchema.options
     .filter((operation) => step === null || operation !== "setTotal")
     .map((value) => ({ value, label: t(`step.operations.${value}`) }));
@@ -57,7 +59,7 @@ export function StepEditor({ status, step }: { status: TrackerStatus; step: Trac
           <FormTextField
             control={control}
             name="amount"
-            label={t(operationField.value === "setTotal" ? "step.newTotal" : "step.amount")}
+            label={unit ? t("step.labelWithUnit", { label: amountLabel, unit }) : amountLabel}
             hint={preview}
             inputMode="decimal"
             autoFocus={step === null}

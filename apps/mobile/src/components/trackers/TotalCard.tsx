@@ -1,6 +1,7 @@
 import type { Hue } from "@ringlet/domain/appearance/appearanceSchema";
+import { isMoneyType } from "@ringlet/domain/trackers/trackerSchema";
 import type { TrackerStatus } from "@ringlet/domain/trackers/trackerStatus";
-import { describeAmount, describeRemaining } from "@ringlet/i18n/describeTracker";
+import { describeAmount, describeRemaining, formatAmount } from "@ringlet/i18n/describeTracker";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters";
@@ -12,6 +13,11 @@ export function TotalCard({ status, hue }: { status: TrackerStatus; hue: Hue }) 
   const { t } = useTranslation("trackers");
   const formatters = useFormatters();
   const { tracker, total, percent } = status;
+  // With a target, the caption names the unit: "45", then "of 650 pages read".
+  const totalText =
+    tracker.target === null || isMoneyType(tracker.type)
+      ? describeAmount(tracker, total, formatters)
+      : formatAmount(tracker, total, formatters);
 
   function getCaption() {
     if (tracker.target === null) return t("detail.noTarget");
@@ -21,7 +27,7 @@ export function TotalCard({ status, hue }: { status: TrackerStatus; hue: Hue }) 
 
   return (
     <Card accessible className="p-4">
-      <AppText variant="display">{describeAmount(tracker, total, formatters)}</AppText>
+      <AppText variant="display">{totalText}</AppText>
       <AppText variant="caption" tone="textSecondary">
         {getCaption()}
       </AppText>

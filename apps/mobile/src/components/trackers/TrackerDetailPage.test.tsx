@@ -1,6 +1,7 @@
 import type { Tracker } from "@ringlet/domain/trackers/trackerSchema";
 import {
   enterText,
+  getButton,
   openSection,
   pickDateTime,
   pressButton,
@@ -22,8 +23,8 @@ async function openDetail(deltas: Record<string, number>, overrides: Partial<Tra
 
 describe("the step buttons", () => {
   test.each([
-    ["+1", "41 pages"],
-    ["−1", "39 pages"],
+    ["+1", "41"],
+    ["−1", "39"],
   ])("%s changes the total to %s", async (label, expectedTotal) => {
     await openDetail({ "2027-10-01": 40 });
 
@@ -73,20 +74,38 @@ describe("the step editor", () => {
     await pressButton("Log reading");
   }
 
-  test("saves an amount with a decimal comma once, on the chosen date", async () => {
+  test("saves an amount with a decimal comma", async () => {
     await openNewStep();
-    await enterText("Amount", "12,5");
-    await pickDateTime("Date", "2027-10-13T12:00");
+    await enterText("Amount (pages)", "12,5");
+
+    await pressButton("Save");
+
+    expect(getButton(/^\+12\.5 pages/)).toBeOnTheScreen();
+  });
+
+  test("saves one step on a double press", async () => {
+    await openNewStep();
+    await enterText("Amount (pages)", "12");
 
     await pressButtonTwice("Save");
 
-    expect(screen.getByRole("button", { name: /^\+12\.5 pages, .*13 October/ })).toBeOnTheScreen();
+    expect(screen.getAllByRole("button", { name: /^\+12 pages/ })).toHaveLength(1);
+  });
+
+  test("saves the step on the chosen date", async () => {
+    await openNewStep();
+    await enterText("Amount (pages)", "12");
+    await pickDateTime("Date", "2027-10-13T12:00");
+
+    await pressButton("Save");
+
+    expect(getButton(/^\+12 pages, .*13 October/)).toBeOnTheScreen();
   });
 
   test("records the difference when the total is set", async () => {
     await openNewStep();
     await pressControl("radio", "Set total");
-    await enterText("New total", "142");
+    await enterText("New total (pages)", "142");
 
     await pressButton("Save");
 
@@ -97,7 +116,7 @@ describe("the step editor", () => {
     await openDetail({ "2027-10-01": 40 });
     await pressButton("+1");
     await pressButton("Log reading");
-    await enterText("Amount", "10");
+    await enterText("Amount (pages)", "10");
 
     await pressButton("Undo");
 
@@ -111,22 +130,22 @@ describe("the step editor", () => {
   ])("rejects %s %s with a message and keeps the text", async (operation, text, message) => {
     await openNewStep();
     await pressControl("radio", operation);
-    await enterText("Amount", text);
+    await enterText("Amount (pages)", text);
 
     await pressButton("Save");
 
     expect(screen.getByRole("alert")).toHaveTextContent(message);
-    expect(screen.getByLabelText("Amount")).toHaveDisplayValue(text);
+    expect(screen.getByLabelText("Amount (pages)")).toHaveDisplayValue(text);
   });
 
   test("edits a negative step as a subtraction", async () => {
     await openDetail({ "2027-10-01": 40, "2027-10-02": -5 });
     await pressButton(/^−5 pages/);
-    await enterText("Amount", "8");
+    await enterText("Amount (pages)", "8");
 
     await pressButton("Save");
 
-    expect(screen.getByText("32 pages")).toBeOnTheScreen();
+    expect(screen.getByText("32")).toBeOnTheScreen();
   });
 
   test("restores a deleted step on Undo", async () => {
@@ -136,7 +155,7 @@ describe("the step editor", () => {
 
     await pressButton("Undo");
 
-    expect(screen.getByText("40 pages")).toBeOnTheScreen();
+    expect(screen.getByText("40")).toBeOnTheScreen();
   });
 
   test("rejects a deletion that would take the total below 0", async () => {
@@ -169,10 +188,17 @@ test.each(["saving", "payoff"] as const)("a %s tracker is labelled as manual", a
   expect(screen.getByText(/Manual record only/)).toBeOnTheScreen();
 });
 
-test("deleting a tracker asks first and deletes its steps", async () => {
-  const app = await openDetail({ "2027-09-01": 5, "2027-10-01": 40 });
-  await pressButton("Delete");
+test("the deletion question names the tracker's entries", async () => {
+  await openDetail({ "2027-09-01": 5, "2027-10-01": 40 });
+
+  await pressButton("Delete tracker");
+
   expect(screen.getByText(/Its 2 entries go with it/)).toBeOnTheScreen();
+});
+
+test("deleting a tracker deletes its steps", async () => {
+  const app = await openDetail({ "2027-09-01": 5, "2027-10-01": 40 });
+  await pressButton("Delete tracker");
 
   await pressButton("Delete for good");
 

@@ -1,3 +1,4 @@
+import type { Tracker } from "@ringlet/domain/trackers/trackerSchema";
 import { enterText, openSection, pressButton, pressControl } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
 import { buildTrackerData } from "@ringlet/test/trackerBuilders";
@@ -76,4 +77,36 @@ test("raising the target reopens a reached tracker", async () => {
   await pressButton("Save");
 
   expect(screen.getByText("20 pages to go")).toBeOnTheScreen();
+});
+
+describe("a saved tracker", () => {
+  async function openEditor(overrides: Partial<Tracker>) {
+    const app = await renderApp({ data: buildTrackerData({ "2027-10-01": 1 }, overrides) });
+    await openSection("Working toward");
+    await pressButton(/^Emma, /);
+    await pressButton("Edit");
+    return app;
+  }
+
+  test("with amounts offers other types, but not Wish", async () => {
+    await openEditor({ type: "saving" });
+
+    expect(screen.getByRole("radio", { name: "Paying off" })).toBeOnTheScreen();
+    expect(screen.queryByRole("radio", { name: "Wish" })).toBeNull();
+  });
+
+  test("that is a wish offers no other type", async () => {
+    await openEditor({ type: "bucket", target: 1 });
+
+    expect(screen.queryAllByRole("radio")).toHaveLength(0);
+  });
+
+  test("that is an imported wish keeps its target and unit", async () => {
+    const fields = { type: "bucket", target: 7, unit: "seas" } as const;
+    const app = await openEditor(fields);
+
+    await pressButton("Save");
+
+    expect(Object.values((await app.readStoredData()).trackers)).toMatchObject([fields]);
+  });
 });

@@ -1,4 +1,4 @@
-import { isMoneyType, trackerTypeSchema } from "@ringlet/domain/trackers/trackerSchema";
+import { isMoneyType } from "@ringlet/domain/trackers/trackerSchema";
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "../../navigation/routes";
 import { ChoiceGroup } from "../common/controls/ChoiceGroup";
@@ -11,9 +11,18 @@ import { useTrackerEditorPage } from "./useTrackerEditorPage";
 
 export function TrackerEditorPage({ route }: PageProps<"TrackerEditor">) {
   const { t } = useTranslation("trackers");
-  const { form, isNew, type, unit, unitPresets, handleTypeChange, handleUnitChange, handleSave } =
-    useTrackerEditorPage(route.params);
-  const typeOptions = trackerTypeSchema.options.map((value) => ({
+  const {
+    form,
+    isNew,
+    type,
+    selectableTypes,
+    unit,
+    unitPresets,
+    handleTypeChange,
+    handleUnitChange,
+    handleSave,
+  } = useTrackerEditorPage(route.params);
+  const typeOptions = selectableTypes.map((value) => ({
     value,
     label: t(`types.${value}.name`),
     icon: getTrackerAppearance(value).icon,
@@ -21,12 +30,14 @@ export function TrackerEditorPage({ route }: PageProps<"TrackerEditor">) {
 
   return (
     <EditorScreen title={t(isNew ? "editor.newTitle" : "editor.editTitle")} onSave={handleSave}>
-      <ChoiceField
-        label={t("editor.type")}
-        options={typeOptions}
-        value={type}
-        onChange={handleTypeChange}
-      />
+      {typeOptions.length > 1 && (
+        <ChoiceField
+          label={t("editor.type")}
+          options={typeOptions}
+          value={type}
+          onChange={handleTypeChange}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="name"

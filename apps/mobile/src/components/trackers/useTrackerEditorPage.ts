@@ -4,6 +4,7 @@ import {
   isMoneyType,
   type TrackerDraft,
   type TrackerType,
+  trackerTypeSchema,
 } from "@ringlet/domain/trackers/trackerSchema";
 import { TRACKER_TYPES } from "@ringlet/domain/trackers/trackerTypes";
 import { formatAmount } from "@ringlet/i18n/describeTracker";
@@ -45,7 +46,9 @@ export function useTrackerEditorPage(params: RootStackParamList["TrackerEditor"]
   }
 
   function saveDraft(draft: TrackerDraft) {
-    const trackerId = dispatch(saveTracker(draft, tracker?.id));
+    // An imported wish can have a `target` and `unit` of its own, which the form does not show.
+    const fields = tracker?.type === "bucket" ? { ...tracker, name: draft.name } : draft;
+    const trackerId = dispatch(saveTracker(fields, tracker?.id));
     if (tracker) {
       navigation.goBack();
     } else {
@@ -72,10 +75,16 @@ export function useTrackerEditorPage(params: RootStackParamList["TrackerEditor"]
     typeField.onChange(nextType);
   }
 
+  // The steps of a wish are states and not amounts, so a saved tracker cannot change to or from one.
+  const selectableTypes = trackerTypeSchema.options.filter(
+    (type) => !tracker || (type === "bucket") === (tracker.type === "bucket"),
+  );
+
   return {
     form,
     isNew: !tracker,
     type: typeField.value,
+    selectableTypes,
     unit,
     unitPresets: listUnitPresets(typeField.value),
     handleTypeChange,
