@@ -50,6 +50,15 @@ export const DATA_TRANSFER_SCREENS: ScreenDefinition[] = [
     },
   },
   {
+    name: "import-confirm-empty",
+    parameters: { scenario: "empty" },
+    async open(app) {
+      await openDataTransfer(app);
+      await pickImportFile(app, "test/fixtures/version1Export.json");
+      await app.pressButton("Import this file");
+    },
+  },
+  {
     name: "import-done",
     async open(app) {
       await openEncryptedFile(app, PASSPHRASE);

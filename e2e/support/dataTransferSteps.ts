@@ -31,6 +31,6 @@ export async function submitPassphrase(app: PreviewApp, passphrase: string) {
 
 export async function confirmImport(app: PreviewApp) {
   await app.pressButton("Import this file");
-  await app.pressButton("Replace my data");
+  await app.pressButton(/^(Import|Replace) my data$/);
   await app.getControl("heading", "Your data is here").waitFor();
 }

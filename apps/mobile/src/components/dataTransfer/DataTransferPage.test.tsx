@@ -15,10 +15,18 @@ async function renderPage() {
 }
 
 describe("export", () => {
-  test("a double tap shares one file, named by the date", async () => {
+  test("a double tap shares one file", async () => {
     const { services } = await renderPage();
 
     await pressButtonTwice("Export to a file");
+
+    expect(services.fileTransfer.sharedFiles).toHaveLength(1);
+  });
+
+  test("the file is named by the date", async () => {
+    const { services } = await renderPage();
+
+    await pressButton("Export to a file");
 
     expect(services.fileTransfer.sharedFiles).toMatchObject([
       { fileName: "ringlet-2027-10-14.json" },
@@ -107,6 +115,16 @@ describe("import", () => {
 
     expect(screen.getByRole("checkbox", { name: /^Drink water/ })).toBeOnTheScreen();
     expect(screen.queryByRole("checkbox", { name: "Read" })).toBeNull();
+  });
+
+  test("the confirmation on an empty install says that there are no entries", async () => {
+    const { services } = await renderApp();
+    await openDataTransfer();
+    await pickImportFile(services, buildExportBytes());
+
+    await pressButton("Import this file");
+
+    expect(screen.getByText(/^You have no entries on this phone yet/)).toBeOnTheScreen();
   });
 
   test("a cancelled confirmation writes nothing", async () => {

@@ -1,4 +1,3 @@
-import type { UserData } from "@ringlet/store/userData";
 import { useTranslation } from "react-i18next";
 import { useHardwareBack } from "../overlays/useHardwareBack";
 import { describeImportError } from "./describeImportError";
@@ -10,8 +9,6 @@ import { ImportProgressStep } from "./ImportProgressStep";
 import { type ImportFlowOptions, useImportFlow } from "./useImportFlow";
 
 type ImportFlowProps = ImportFlowOptions & {
-  /** The data that the file would replace. Omit it when that data cannot be loaded. */
-  currentData?: UserData;
   onClose(wasImported: boolean): void;
 };
 
@@ -19,7 +16,7 @@ type ImportFlowProps = ImportFlowOptions & {
  * Opens, previews and imports one file. It fills the screen, and needs neither the store nor the
  * navigator. A route renders `RouteImportFlow` instead.
  */
-export function ImportFlow({ currentData, onClose, ...options }: ImportFlowProps) {
+export function ImportFlow({ onClose, ...options }: ImportFlowProps) {
   const { t } = useTranslation("dataTransfer");
   const { step, progress, submitPassphrase, confirmReplacement } = useImportFlow(options);
   const handleCancel = () => onClose(false);
@@ -56,7 +53,7 @@ export function ImportFlow({ currentData, onClose, ...options }: ImportFlowProps
       return (
         <ImportPreviewStep
           file={step.file}
-          currentData={currentData}
+          currentData={options.currentData}
           hasSaveFailed={step.hasSaveFailed}
           onImport={() => confirmReplacement(step.file)}
           onCancel={handleCancel}

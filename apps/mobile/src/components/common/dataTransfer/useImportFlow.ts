@@ -1,3 +1,4 @@
+import { countRecords } from "@ringlet/store/dataTransfer/countRecords";
 import type { EncryptedFile } from "@ringlet/store/dataTransfer/encryptedFile";
 import { type AdoptionResult, adoptExportKey } from "@ringlet/store/dataTransfer/exportKey";
 import { ENCRYPTED_FORMAT } from "@ringlet/store/dataTransfer/fileFormat";
@@ -8,6 +9,7 @@ import {
   openImportFile,
 } from "@ringlet/store/dataTransfer/openImportFile";
 import { createProgressReporter } from "@ringlet/store/dataTransfer/progress";
+import type { UserData } from "@ringlet/store/userData";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../../hooks/useServices";
@@ -22,13 +24,15 @@ type ImportStep =
   | { name: "done"; adoptionResult: AdoptionResult };
 
 export type ImportFlowOptions = {
+  /** The data that the file would replace. Omit it when that data cannot be loaded. */
+  currentData?: UserData;
   /** Called once, when the flow is mounted. */
   readBytes(): Promise<Uint8Array>;
   /** Stores all of `file`, or rejects and stores none of it. */
   replaceData(file: ImportFile): Promise<void>;
 };
 
-export function useImportFlow({ readBytes, replaceData }: ImportFlowOptions) {
+export function useImportFlow({ currentData, readBytes, replaceData }: ImportFlowOptions) {
   const { t } = useTranslation("dataTransfer");
   const services = useServices();
   const confirm = useConfirm();
@@ -65,10 +69,13 @@ export function useImportFlow({ readBytes, replaceData }: ImportFlowOptions) {
   }
 
   async function confirmReplacement(file: ImportFile) {
+    const isEmpty =
+      currentData && Object.values(countRecords(currentData)).every((count) => count === 0);
+    const keyPrefix = isEmpty ? "import.confirmEmpty" : "import.confirm";
     const isConfirmed = await confirm({
-      title: t("import.confirm.title"),
-      message: t("import.confirm.message"),
-      confirmLabel: t("import.confirm.action"),
+      title: t(`${keyPrefix}.title`),
+      message: t(`${keyPrefix}.message`),
+      confirmLabel: t(`${keyPrefix}.action`),
     });
     if (!isConfirmed) return;
 
