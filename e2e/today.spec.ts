@@ -81,4 +81,13 @@ test.describe("Today on a small screen", () => {
 
     await expect(app.getControl("heading", "Habits")).toBeInViewport();
   });
+
+  test("at 200% text, a new date scrolls the All chip into view", async ({ app }) => {
+    await app.openPreview({ scenario: "sample", fontScale: "2" });
+    await app.pressControl("tab", "Keeping up");
+
+    await app.page.clock.fastForward("22:00:00");
+
+    await expect(app.getControl("tab", "All")).toBeInViewport({ ratio: 1 });
+  });
 });

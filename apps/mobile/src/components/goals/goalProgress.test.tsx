@@ -150,6 +150,14 @@ test("Done today lists the day's milestones and reached goals", async () => {
   expect(screen.getByRole("button", { name: "Run 2 km, Milestone · Run a 5K" })).toBeOnTheScreen();
 });
 
+test("reaching the day's only due goal completes the summary", async () => {
+  await renderApp({ data: buildGoalData([], { dueDate: "2027-10-14" }) });
+
+  await pressControl("checkbox", "Run a 5K");
+
+  expect(screen.getByText("Nicely done")).toBeOnTheScreen();
+});
+
 describe("a goal without milestones that is completed on Today", () => {
   const getRing = () => screen.getByRole("checkbox", { name: "Run a 5K" });
 

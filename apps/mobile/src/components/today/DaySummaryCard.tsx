@@ -1,5 +1,5 @@
 import type { DaySummary } from "@ringlet/domain/today/daySummary";
-import { selectDueGoalIds } from "@ringlet/store/goals/goalSelectors";
+import { selectDueGoalIds, selectGoalIdsReachedToday } from "@ringlet/store/goals/goalSelectors";
 import { selectDaySummary } from "@ringlet/store/today/todaySelectors";
 import Sun from "lucide-react-native/icons/sun";
 import { memo, useDeferredValue } from "react";
@@ -20,8 +20,13 @@ import { useIsCelebrating } from "./useIsCelebrating";
 /** Wrapped text would change the card's height, and move the rows below it between two taps. */
 const SINGLE_LINE_PROPS = { numberOfLines: 1 };
 
-function getProgressStage({ doneCount, dueCount }: DaySummary, dueGoalCount: number) {
-  if (doneCount === 0) return dueCount + dueGoalCount === 0 ? "empty" : "notStarted";
+function getProgressStage(
+  { doneCount, dueCount }: DaySummary,
+  dueGoalCount: number,
+  hasReachedGoal: boolean,
+) {
+  if (doneCount + dueCount + dueGoalCount === 0) return hasReachedGoal ? "complete" : "empty";
+  if (doneCount === 0) return "notStarted";
   if (dueCount === 0) return "complete";
   return doneCount < dueCount ? "started" : "halfway";
 }
@@ -40,17 +45,21 @@ const SummaryContent = memo(function SummaryContent({ summary }: { summary: DayS
   const isCelebrating = useIsCelebrating(summary);
   const { doneCount, dueCount, totalCount } = summary;
   const dueGoalCount = useAppSelector((state) => selectDueGoalIds(state).length);
+  const hasReachedGoal = useAppSelector((state) => selectGoalIdsReachedToday(state).length > 0);
+  const stage = getProgressStage(summary, dueGoalCount, hasReachedGoal);
   const isLargeText = useIsLargeText();
 
   function describeRemaining() {
     if (dueCount === 0 && dueGoalCount > 0) return t("summary.dueGoals", { count: dueGoalCount });
-    return totalCount === 0 ? t("summary.nothingDue") : t("summary.remaining", { count: dueCount });
+    return stage === "empty"
+      ? t("summary.nothingDue")
+      : t("summary.remaining", { count: dueCount });
   }
 
   const summaryText = (
     <View accessible>
       <AppText variant="heading" {...SINGLE_LINE_PROPS}>
-        {t(`summary.headline.${getProgressStage(summary, dueGoalCount)}`)}
+        {t(`summary.headline.${stage}`)}
       </AppText>
       <AppText variant="caption" tone="textSecondary" {...SINGLE_LINE_PROPS}>
         {describeRemaining()}

@@ -4,6 +4,7 @@ import type { FocusSession } from "@ringlet/domain/focus/focusSessionSchema";
 import { describeDuration } from "@ringlet/i18n/describeDuration";
 import { startSession } from "@ringlet/store/focus/focusThunks";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useAppDispatch } from "../../hooks/storeHooks";
 import { usePressThrottle } from "../../hooks/usePressThrottle";
 import { IconButton } from "../common/controls/IconButton";
@@ -76,11 +77,13 @@ function FinishedSessionRow({ session, onPress, throttlePress }: SessionRowProps
       title={title}
       subtitle={subtitle}
       trailing={
-        <CardButton
-          icon={SESSION_APPEARANCE[nextKind].icon}
-          label={t(isBreak ? "controls.focusAgain" : "controls.startBreak")}
-          onPress={() => throttlePress(() => dispatch(startSession(nextKind)))}
-        />
+        <View className="mx-1.5">
+          <CardButton
+            icon={SESSION_APPEARANCE[nextKind].icon}
+            label={t(isBreak ? "controls.focusAgain" : "controls.startBreak")}
+            onPress={() => throttlePress(() => dispatch(startSession(nextKind)))}
+          />
+        </View>
       }
       onPress={onPress}
     >

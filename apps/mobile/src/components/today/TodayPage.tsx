@@ -71,6 +71,8 @@ function FilterTabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <View className="px-4 pb-1">
       <ChipTabs
+        // A reset changes `state.key`, which scrolls the chips back to All.
+        key={state.key}
         label={t("filters.label")}
         options={FILTERS.map((filter) => ({ value: filter, label: t(`filters.${filter}`) }))}
         value={FILTERS[state.index] ?? null}
