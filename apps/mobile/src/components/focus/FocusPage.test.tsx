@@ -143,7 +143,7 @@ test("the timer can be paused from Today", async () => {
 
 test.each([
   ["Focus", "SessionRing"],
-  ["Today", "ActiveSessionCard"],
+  ["Today", "ActiveSessionRow"],
   ["Home", "CountdownCard"],
 ])("on %s, one second re-renders only %s", async (screenName, componentName) => {
   await startFocus();
