@@ -18,7 +18,10 @@ export const completionsSlice = createSlice({
   initialState,
   reducers: {
     completionChanged(draft, { payload }: PayloadAction<CompletionChange>) {
-      return setCompletion(original(draft), payload.itemId, payload.date, payload.completion);
+      // Immer stops at a frozen object. Otherwise it would freeze every entry of the month.
+      return Object.freeze(
+        setCompletion(original(draft), payload.itemId, payload.date, payload.completion),
+      );
     },
   },
   extraReducers: (builder) => {

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction, prepareAutoBatched } from "@reduxjs/toolkit";
 import type { LocalDate } from "@ringlet/domain/dates/localDate";
 
 export type TodayState = {
@@ -18,8 +18,12 @@ export const todaySlice = createSlice({
       date,
       pinnedItemIds: [],
     }),
-    itemPinned(state, { payload: itemId }: PayloadAction<string>) {
-      if (!state.pinnedItemIds.includes(itemId)) state.pinnedItemIds.push(itemId);
+    // Batched, so that subscribers run once for this action and the completion that follows it.
+    itemPinned: {
+      prepare: prepareAutoBatched<string>(),
+      reducer(state, { payload: itemId }: PayloadAction<string>) {
+        if (!state.pinnedItemIds.includes(itemId)) state.pinnedItemIds.push(itemId);
+      },
     },
     itemsUnpinned(state) {
       if (state.pinnedItemIds.length > 0) state.pinnedItemIds = [];
