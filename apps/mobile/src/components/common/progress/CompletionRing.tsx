@@ -1,13 +1,14 @@
 import type { Hue } from "@ringlet/domain/appearance/appearanceSchema";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 import { useTheme } from "../../../theme/ThemeScope";
 import { AppText } from "../display/AppText";
 import { DoneMark } from "./DoneMark";
 import { ProgressRing } from "./ProgressRing";
 
 const RING_SIZE = 44;
+const MARK_SIZE = 42;
 
 type CompletionRingProps = {
   name: string;
@@ -48,9 +49,9 @@ export function CompletionRing({
       onPress={handlePress}
       className="h-14 w-14 items-center justify-center active:opacity-70"
     >
-      {isFull && <DoneMark hue={hue} size={RING_SIZE} isAnimated={wasPressed} />}
-      {!isFull && !isCounter && <View className="h-10 w-10 rounded-full border-2 border-outline" />}
-      {!isFull && isCounter && (
+      {isFull || !isCounter ? (
+        <DoneMark hue={hue} size={MARK_SIZE} isDone={isFull} isAnimated={wasPressed} />
+      ) : (
         <ProgressRing
           progress={count / requiredCount}
           size={RING_SIZE}

@@ -1,44 +1,46 @@
 import type { Hue } from "@ringlet/domain/appearance/appearanceSchema";
 import Check from "lucide-react-native/icons/check";
-import { useEffect } from "react";
-import { View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { css, useReducedMotion } from "react-native-reanimated";
 import { useTheme } from "../../../theme/ThemeScope";
 import { Icon } from "../display/Icon";
 
-const SPRING_CONFIG = { duration: 350, dampingRatio: 0.5 };
-const FADE_CONFIG = { duration: 180 };
+const ANIMATIONS = css.create({
+  playful: {
+    animationDuration: 350,
+    animationName: {
+      "0%": { transform: [{ scale: 0.5 }] },
+      "45%": { transform: [{ scale: 1.12 }] },
+      "75%": { transform: [{ scale: 0.97 }] },
+      "100%": { transform: [{ scale: 1 }] },
+    },
+  },
+  calm: { animationDuration: 180, animationName: { from: { opacity: 0.5 }, to: { opacity: 1 } } },
+});
 
-type DoneMarkProps = { hue: Hue; size: number; isAnimated: boolean };
+type DoneMarkProps = { hue: Hue; size: number; isAnimated: boolean; isDone?: boolean };
 
-/** A filled circle with a check. When animated, it springs in for Playful and fades in for Calm. */
-export function DoneMark({ hue, size, isAnimated }: DoneMarkProps) {
-  const { hues, look } = useTheme();
-  const isPlayful = look === "playful";
-  const entrance = useSharedValue(isAnimated ? 0 : 1);
-
-  useEffect(() => {
-    entrance.set(isPlayful ? withSpring(1, SPRING_CONFIG) : withTiming(1, FADE_CONFIG));
-  }, [entrance, isPlayful]);
-
-  const entranceStyle = useAnimatedStyle(() => {
-    const value = 0.5 + 0.5 * entrance.get();
-    return { opacity: isPlayful ? 1 : value, transform: [{ scale: isPlayful ? value : 1 }] };
-  });
+/** A filled circle with a check, or only its outline while `isDone` is false. */
+export function DoneMark({ hue, size, isAnimated, isDone = true }: DoneMarkProps) {
+  const { colors, hues, look } = useTheme();
+  const isMotionReduced = useReducedMotion();
 
   return (
-    <Animated.View style={entranceStyle}>
-      <View
-        className="items-center justify-center rounded-full"
-        style={{ width: size, height: size, backgroundColor: hues[hue].solid }}
-      >
-        <Icon icon={Check} tone="surface" size={0.58 * size} strokeWidth={2.75} />
-      </View>
+    <Animated.View
+      style={[
+        {
+          alignItems: "center",
+          justifyContent: "center",
+          width: size,
+          height: size,
+          borderRadius: size / 2,
+          borderWidth: 2,
+          borderColor: isDone ? hues[hue].solid : colors.outline,
+          backgroundColor: isDone ? hues[hue].solid : "transparent",
+        },
+        isDone && isAnimated && !isMotionReduced && ANIMATIONS[look],
+      ]}
+    >
+      {isDone && <Icon icon={Check} tone="surface" size={0.58 * size} strokeWidth={2.75} />}
     </Animated.View>
   );
 }
