@@ -9,9 +9,10 @@ type GroupedRowProps<Row> = {
 };
 
 function BaseGroupedRow<Row>({ row, renderRow, isFirst, isLast }: GroupedRowProps<Row>) {
+  // `border-t-0` is required: on Android, removing a clipped view's border width hides its children.
   return (
     <View
-      className={`overflow-hidden border-divider border-x border-b bg-surface ${isFirst ? "rounded-t-card border-t" : ""} ${isLast ? "mb-3 rounded-b-card" : ""}`}
+      className={`overflow-hidden border-divider border-x border-b bg-surface ${isFirst ? "rounded-t-card border-t" : "border-t-0"} ${isLast ? "mb-3 rounded-b-card" : ""}`}
     >
       {renderRow(row)}
     </View>
