@@ -38,7 +38,9 @@ export function MonthHeatMap({ summary, selectedDate, onSelectDate }: MonthHeatM
         isDisabled={isDisabled}
         onPress={() => onSelectDate(date)}
       >
+        {/* Android would lose the radius of a flattened view that later gains a background. */}
         <View
+          collapsable={false}
           className="h-[42px] w-full items-center justify-center rounded-[9px]"
           style={{ backgroundColor: isDisabled ? undefined : fill }}
         >

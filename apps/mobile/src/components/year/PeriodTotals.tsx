@@ -28,7 +28,7 @@ export function PeriodTotals({ cursor, summary }: PeriodTotalsProps) {
         title={cursor.isCurrent ? currentTitle : t("heading.past", { period: cursor.label })}
       />
       <Grid>
-        {ACTIVITY_CATEGORIES.map((category) => (
+        {ACTIVITY_CATEGORIES.filter((category) => summary.totals[category] > 0).map((category) => (
           <TotalCard
             key={category}
             {...CATEGORY_APPEARANCE[category]}
