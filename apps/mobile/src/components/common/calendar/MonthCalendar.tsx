@@ -1,11 +1,15 @@
 import { getWeekdayIndex, type LocalDate } from "@ringlet/domain/dates/localDate";
 import { listPeriodDates } from "@ringlet/domain/dates/period";
 import { WEEKDAY_INDEXES } from "@ringlet/domain/dates/weekdays";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import { WeekdayHeader } from "./WeekdayHeader";
 
-type MonthCalendarProps = { monthStartDate: LocalDate; renderDay(date: LocalDate): ReactNode };
+type MonthCalendarProps = {
+  monthStartDate: LocalDate;
+  /** Returns a `flex-1` view without horizontal padding or borders, so that the columns align. */
+  renderDay(date: LocalDate): ReactNode;
+};
 
 /** The grid of one month. Weeks start on Monday. */
 export function MonthCalendar({ monthStartDate, renderDay }: MonthCalendarProps) {
@@ -25,9 +29,9 @@ export function MonthCalendar({ monthStartDate, renderDay }: MonthCalendarProps)
           {WEEKDAY_INDEXES.map((weekdayIndex) => {
             const date = dates[weekOffset + weekdayIndex];
             return (
-              <View key={weekdayIndex} className="flex-1">
-                {date === undefined ? null : renderDay(date)}
-              </View>
+              <Fragment key={weekdayIndex}>
+                {date === undefined ? <View className="flex-1" /> : renderDay(date)}
+              </Fragment>
             );
           })}
         </View>

@@ -1,6 +1,6 @@
 import type { LocalDate } from "@ringlet/domain/dates/localDate";
 import { listPeriodDates } from "@ringlet/domain/dates/period";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import { WeekdayHeader } from "./WeekdayHeader";
 
@@ -12,9 +12,7 @@ export function WeekCalendar({ weekStartDate, renderDay }: WeekCalendarProps) {
       <WeekdayHeader />
       <View className="flex-row">
         {listPeriodDates("week", weekStartDate).map((date) => (
-          <View key={date} className="flex-1">
-            {renderDay(date)}
-          </View>
+          <Fragment key={date}>{renderDay(date)}</Fragment>
         ))}
       </View>
     </View>

@@ -62,37 +62,34 @@ export function CompletionDayCell({
       onAccessibilityAction={onMarkMissed}
       onPress={onPress}
       onLongPress={isPast ? onMarkMissed : undefined}
-      className="h-12 items-center justify-center px-px active:opacity-70"
+      className="h-12 flex-1 items-center justify-center active:opacity-70"
     >
-      {/* Yoga applies an aspect ratio before a maximum width, so the two need separate views. */}
-      <View className="w-full max-w-[42px]">
-        <View
-          className="aspect-square items-center justify-center rounded-full"
-          style={{
-            backgroundColor: fillColors[state],
-            borderColor: hues[hue].solid,
-            borderWidth: date === today ? 2 : 0,
-          }}
+      <View
+        className="h-[38px] w-[38px] items-center justify-center rounded-full"
+        style={{
+          backgroundColor: fillColors[state],
+          borderColor: hues[hue].solid,
+          borderWidth: date === today ? 2 : 0,
+        }}
+      >
+        <AppText
+          variant="cell"
+          tone={state === "done" ? "surface" : undoneTone}
+          className={state === "missed" ? "line-through" : "no-underline"}
         >
-          <AppText
-            variant="cell"
-            tone={state === "done" ? "surface" : undoneTone}
-            className={state === "missed" ? "line-through" : "no-underline"}
-          >
-            {formatNumber(getDayOfMonth(date))}
-          </AppText>
-          {state === "partial" && (
-            <View className="h-[3px] w-5 rounded-full bg-surface">
-              <View
-                className="h-[3px] rounded-full"
-                style={{
-                  width: `${(100 * count) / requiredCount}%`,
-                  backgroundColor: hues[hue].solid,
-                }}
-              />
-            </View>
-          )}
-        </View>
+          {formatNumber(getDayOfMonth(date))}
+        </AppText>
+        {state === "partial" && (
+          <View className="h-[3px] w-5 rounded-full bg-surface">
+            <View
+              className="h-[3px] rounded-full"
+              style={{
+                width: `${(100 * count) / requiredCount}%`,
+                backgroundColor: hues[hue].solid,
+              }}
+            />
+          </View>
+        )}
       </View>
     </Pressable>
   );

@@ -24,7 +24,7 @@ export function getRowLabel({ title, subtitle }: RowContentProps): string {
   return subtitle ? `${title}, ${subtitle}` : title;
 }
 
-/** The icon and text of a row. With large text the icon gives its width to the text. */
+/** The icon and text of a `flex-row` view. With large text the icon gives its width to the text. */
 export function RowContent({
   title,
   subtitle,
@@ -37,9 +37,9 @@ export function RowContent({
   const isLargeText = useIsLargeText();
 
   return (
-    <View className={`flex-1 flex-row items-center gap-3 py-2.5 ${icon ? "min-h-16" : "min-h-14"}`}>
+    <>
       {icon && !isLargeText && <IconTile icon={icon} hue={hue} />}
-      <View className="flex-1">
+      <View className={`flex-1 justify-center py-2.5 ${icon ? "min-h-16" : "min-h-14"}`}>
         <AppText testID={titleTestId} variant="label" tone={titleTone}>
           {title}
         </AppText>
@@ -50,7 +50,7 @@ export function RowContent({
         ) : null}
         {children ? <View className="mt-1.5 mb-1">{children}</View> : null}
       </View>
-    </View>
+    </>
   );
 }
 
@@ -61,10 +61,10 @@ type ListRowProps = RowContentProps & {
 };
 
 export function ListRow({ onPress, trailing, ...content }: ListRowProps) {
-  const className = `flex-1 flex-row items-center gap-2 pl-3.5 ${trailing ? "pr-1" : "pr-3.5"}`;
+  const className = "flex-1 flex-row items-center gap-3 pr-1 pl-3.5";
 
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row items-center pr-2">
       {onPress ? (
         <Pressable
           role="button"
@@ -80,7 +80,7 @@ export function ListRow({ onPress, trailing, ...content }: ListRowProps) {
           <RowContent {...content} />
         </View>
       )}
-      {trailing ? <View className="flex-row items-center pr-2">{trailing}</View> : null}
+      {trailing}
     </View>
   );
 }

@@ -53,7 +53,7 @@ export function SupportContactRow({ contact }: { contact: SupportContact }) {
 
   return (
     <View className="gap-2 px-3.5 pt-1 pb-3.5">
-      <View accessible className="-mb-1.5 flex-row">
+      <View accessible className="-mb-1.5 flex-row items-center gap-3">
         <RowContent
           {...CONTACT_APPEARANCE[contact.kind]}
           title={contact.name ?? t("emergencyName")}
