@@ -3,6 +3,7 @@ import { HomePage } from "../components/home/HomePage";
 import { IdeasPage } from "../components/ideas/IdeasPage";
 import { TodayPage } from "../components/today/TodayPage";
 import { YearPage } from "../components/year/YearPage";
+import { PrerenderedTab } from "./PrerenderedTab";
 import { RootTabBar } from "./RootTabBar";
 import type { RootTabParamList } from "./routes";
 import { useReloadOnTimeZoneChange } from "./useReloadOnTimeZoneChange";
@@ -15,7 +16,8 @@ export function RootTabs() {
   return (
     <Tabs.Navigator
       tabBar={(props) => <RootTabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={({ children }) => <PrerenderedTab>{children}</PrerenderedTab>}
+      screenOptions={{ headerShown: false, lazy: false }}
     >
       <Tabs.Screen name="Today" component={TodayPage} />
       <Tabs.Screen name="Home" component={HomePage} />

@@ -61,7 +61,9 @@ describe.each([
     await runEvent(() => emitRequest(services));
     await suspendApp(61_000);
     expect(listHeadings()).toEqual([LOCKED_TITLE]);
-    expect(screen.queryByText("Check-in", { includeHiddenElements: true })).toBeNull();
+    expect(
+      screen.queryByRole("heading", { name: "Check-in", includeHiddenElements: true }),
+    ).toBeNull();
 
     await enterPin(TEST_PIN);
 
