@@ -11,7 +11,7 @@ import { WeekCalendar } from "../common/calendar/WeekCalendar";
 import { ChipTabs } from "../common/controls/ChipTabs";
 import { AppText } from "../common/display/AppText";
 import { Card } from "../common/layout/Card";
-import { ScrollRefContext } from "../common/layout/ScrollContent";
+import { ScrollRefContext } from "../common/layout/EditorContent";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { RowGroup } from "../common/lists/RowGroup";
 import { CheckInDayCell } from "./CheckInDayCell";

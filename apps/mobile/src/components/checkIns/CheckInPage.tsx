@@ -5,8 +5,8 @@ import type { PageProps } from "../../navigation/routes";
 import { Button } from "../common/controls/Button";
 import { IconButton } from "../common/controls/IconButton";
 import { Card } from "../common/layout/Card";
+import { EditorContent } from "../common/layout/EditorContent";
 import { Screen } from "../common/layout/Screen";
-import { ScrollContent } from "../common/layout/ScrollContent";
 import { StackHeader } from "../common/layout/StackHeader";
 import { CheckInHeading } from "./CheckInHeading";
 import { CheckInHistory } from "./CheckInHistory";
@@ -27,7 +27,7 @@ export function CheckInPage(props: PageProps<"CheckIn">) {
 
   return (
     <Screen header={<StackHeader title={t("sections.checkIns")} action={deleteButton} />}>
-      <ScrollContent>
+      <EditorContent>
         <Card className="gap-4 px-2 pt-5 pb-4">
           <CheckInHeading date={date} />
           <MoodPicker value={checkIn?.mood} onChange={page.handleSelectMood} />
@@ -42,7 +42,7 @@ export function CheckInPage(props: PageProps<"CheckIn">) {
         )}
         <CheckInHistory selectedDate={date} onSelectDate={page.handleSelectDate} />
         {isFooterMounted && <SupportFooter />}
-      </ScrollContent>
+      </EditorContent>
     </Screen>
   );
 }

@@ -8,8 +8,8 @@ import { usePassphraseStatus } from "../common/dataTransfer/usePassphraseStatus"
 import { DetailHeading } from "../common/display/DetailHeading";
 import { FieldError } from "../common/forms/Field";
 import { FormTextField } from "../common/forms/TextField";
+import { EditorContent } from "../common/layout/EditorContent";
 import { Screen } from "../common/layout/Screen";
-import { ScrollContent } from "../common/layout/ScrollContent";
 import { StackHeader } from "../common/layout/StackHeader";
 import { ListRow } from "../common/lists/ListRow";
 import { RowGroup } from "../common/lists/RowGroup";
@@ -31,7 +31,7 @@ export function PassphrasePage() {
         </>
       }
     >
-      <ScrollContent>
+      <EditorContent>
         <DetailHeading
           icon={KeyRound}
           hue="violet"
@@ -73,7 +73,7 @@ export function PassphrasePage() {
             onPress={handleRemove}
           />
         )}
-      </ScrollContent>
+      </EditorContent>
     </Screen>
   );
 }

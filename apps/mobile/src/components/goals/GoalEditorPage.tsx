@@ -5,6 +5,7 @@ import { FormDateTimeField } from "../common/forms/DateTimeField";
 import { EditorScreen } from "../common/forms/EditorScreen";
 import { FormTextField } from "../common/forms/TextField";
 import { IdeasButton } from "../common/ideas/IdeasButton";
+import { DeferredContent } from "../common/layout/DeferredContent";
 import { MilestonesField } from "./MilestonesField";
 import { SupportingHabitsField } from "./SupportingHabitsField";
 import { useGoalEditorPage } from "./useGoalEditorPage";
@@ -35,15 +36,17 @@ export function GoalEditorPage({ navigation, route }: PageProps<"GoalEditor">) {
         emptyLabel={t("noDueDate")}
       />
       <MilestonesField form={form} />
-      <FormAppearanceField control={form.control} />
-      <FormTextField
-        multiline
-        control={form.control}
-        name="note"
-        label={t("editor.note")}
-        placeholder={t("editor.notePlaceholder")}
-      />
-      <SupportingHabitsField form={form} initialDraft={initialDraft} />
+      <DeferredContent>
+        <FormAppearanceField control={form.control} />
+        <FormTextField
+          multiline
+          control={form.control}
+          name="note"
+          label={t("editor.note")}
+          placeholder={t("editor.notePlaceholder")}
+        />
+        <SupportingHabitsField form={form} initialDraft={initialDraft} />
+      </DeferredContent>
     </EditorScreen>
   );
 }

@@ -6,15 +6,12 @@ import { memo } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../hooks/storeHooks";
-import { useDeferredSlice } from "../../hooks/useDeferredSlice";
 import { useFormatters } from "../../hooks/useFormatters";
 import { ITEM_ICONS } from "../../theme/itemIcons";
 import { Field } from "../common/forms/Field";
 import { ChoiceRow } from "../common/lists/ChoiceRow";
 import { RowGroup } from "../common/lists/RowGroup";
 import type { GoalForm } from "./goalForm";
-
-const INITIAL_ROW_COUNT = 3;
 
 type SupportingHabitsFieldProps = { form: GoalForm; initialDraft: GoalDraft };
 
@@ -24,13 +21,12 @@ export const SupportingHabitsField = memo(function SupportingHabitsField({
 }: SupportingHabitsFieldProps) {
   const { t } = useTranslation("goals");
   const options = useAppSelector((state) => selectHabitOptions(state, initialDraft));
-  const mountedOptions = useDeferredSlice(options, INITIAL_ROW_COUNT);
 
   if (options.length === 0) return null;
   return (
     <Field label={t("supportingHabits")}>
       <RowGroup>
-        {mountedOptions.map((option) => (
+        {options.map((option) => (
           <HabitOptionRow key={option.id} form={form} option={option} />
         ))}
       </RowGroup>

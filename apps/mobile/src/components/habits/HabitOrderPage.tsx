@@ -6,8 +6,8 @@ import type { PageProps } from "../../navigation/routes";
 import { ITEM_ICONS } from "../../theme/itemIcons";
 import { Button } from "../common/controls/Button";
 import { AppText } from "../common/display/AppText";
+import { EditorContent } from "../common/layout/EditorContent";
 import { Screen } from "../common/layout/Screen";
-import { ScrollContent } from "../common/layout/ScrollContent";
 import { StackHeader } from "../common/layout/StackHeader";
 import { RowContent } from "../common/lists/ListRow";
 import { SortableList } from "../common/lists/SortableList";
@@ -22,12 +22,13 @@ export function HabitOrderPage({ navigation }: PageProps<"HabitOrder">) {
       header={<StackHeader title={t("list.reorder")} />}
       footer={<Button label={t("actions.done")} onPress={navigation.goBack} />}
     >
-      <ScrollContent>
+      <EditorContent>
         <AppText variant="caption" tone="textSecondary" className="text-center">
           {t("list.reorderHint")}
         </AppText>
         <SortableList
           rows={habits}
+          initialRowCount={9}
           getRowKey={(habit) => habit.id}
           getRowName={(habit) => habit.name}
           renderRow={(habit) => (
@@ -35,7 +36,7 @@ export function HabitOrderPage({ navigation }: PageProps<"HabitOrder">) {
           )}
           onMove={(fromIndex, toIndex) => dispatch(moveHabit(fromIndex, toIndex))}
         />
-      </ScrollContent>
+      </EditorContent>
     </Screen>
   );
 }

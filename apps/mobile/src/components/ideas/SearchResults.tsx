@@ -24,9 +24,10 @@ export const SearchResults = memo(function SearchResults({
   const summary = t("search.resultCount", { count: results.length });
   useAnnouncement(summary, { shouldInterrupt: true });
 
+  // A new list starts at its top, and renders only its first rows for each keystroke.
   return (
     <GroupedList
-      scrollResetKey={query}
+      key={query}
       header={
         <>
           <SectionHeading title={summary} />

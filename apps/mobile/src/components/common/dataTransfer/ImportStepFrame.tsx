@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "../controls/IconButton";
+import { EditorContent } from "../layout/EditorContent";
 import { SafeAreaFrame } from "../layout/SafeAreaFrame";
 import { ScreenFooter } from "../layout/ScreenFooter";
-import { ScrollContent } from "../layout/ScrollContent";
 
 type ImportStepFrameProps = { footer: ReactNode; onCancel(): void; children: ReactNode };
 
@@ -19,7 +19,7 @@ export function ImportStepFrame({ footer, onCancel, children }: ImportStepFrameP
         <IconButton icon={X} label={t("import.cancel")} onPress={onCancel} />
       </View>
       <View className="flex-1">
-        <ScrollContent>{children}</ScrollContent>
+        <EditorContent>{children}</EditorContent>
       </View>
       <ScreenFooter>{footer}</ScreenFooter>
     </SafeAreaFrame>

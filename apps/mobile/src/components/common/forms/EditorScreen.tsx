@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../controls/Button";
+import { EditorContent } from "../layout/EditorContent";
 import { Screen } from "../layout/Screen";
-import { ScrollContent } from "../layout/ScrollContent";
 import { StackHeader } from "../layout/StackHeader";
 
 type EditorScreenProps = {
@@ -20,7 +20,7 @@ export function EditorScreen({ title, headerAction, onSave, children }: EditorSc
       header={<StackHeader title={title} action={headerAction} />}
       footer={<Button label={t("actions.save")} onPress={onSave} />}
     >
-      <ScrollContent>{children}</ScrollContent>
+      <EditorContent>{children}</EditorContent>
     </Screen>
   );
 }

@@ -1,31 +1,16 @@
-import { createContext, type ReactNode } from "react";
-import { View } from "react-native";
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from "react-native-keyboard-controller";
-import { type AnimatedRef, useAnimatedRef } from "react-native-reanimated";
-import { CARET_CLEARANCE, CONTENT_PADDING } from "./contentPadding";
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+import { SPACED_CONTENT_STYLE } from "./contentPadding";
 
-/** Lets a `SortableList` scroll the page while a row is dragged. */
-export const ScrollRefContext = createContext<AnimatedRef<KeyboardAwareScrollViewRef> | undefined>(
-  undefined,
-);
-
-/** The scrolling body of a `Screen`. It spaces its children and keeps a focused field visible. */
+/** The scrolling body of a `Screen`. A body that has inputs is an `EditorContent`. */
 export function ScrollContent({ children }: { children: ReactNode }) {
-  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
-
   return (
-    <KeyboardAwareScrollView
-      ref={scrollRef}
-      bottomOffset={CARET_CLEARANCE}
+    <ScrollView
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={CONTENT_PADDING}
+      contentContainerStyle={SPACED_CONTENT_STYLE}
     >
-      <ScrollRefContext value={scrollRef}>
-        <View className="gap-3">{children}</View>
-      </ScrollRefContext>
-    </KeyboardAwareScrollView>
+      {children}
+    </ScrollView>
   );
 }

@@ -1,7 +1,6 @@
 import { type ReactNode, useLayoutEffect, useRef } from "react";
-import { type ScrollViewProps, SectionList, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { CARET_CLEARANCE, CONTENT_PADDING } from "../layout/contentPadding";
+import { SectionList, View } from "react-native";
+import { CONTENT_PADDING } from "../layout/contentPadding";
 import { GroupedRow } from "./GroupedRow";
 
 export type ListSection<Row> = {
@@ -60,10 +59,9 @@ export function GroupedList<Row>({
       ListHeaderComponent={renderBlock(header)}
       ListFooterComponent={renderBlock(footer)}
       onEndReached={onEndReached}
-      renderScrollComponent={renderScrollView}
       stickySectionHeadersEnabled={false}
       initialNumToRender={initialCellCount}
-      windowSize={7}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_PADDING}
@@ -73,8 +71,4 @@ export function GroupedList<Row>({
 
 function renderBlock(content: ReactNode) {
   return content ? <View className="gap-3 pb-3">{content}</View> : null;
-}
-
-function renderScrollView(props: ScrollViewProps) {
-  return <KeyboardAwareScrollView {...props} bottomOffset={CARET_CLEARANCE} />;
 }
