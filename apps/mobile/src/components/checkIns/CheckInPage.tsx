@@ -1,10 +1,10 @@
 import Trash from "lucide-react-native/icons/trash";
-import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import type { PageProps } from "../../navigation/routes";
 import { Button } from "../common/controls/Button";
 import { IconButton } from "../common/controls/IconButton";
 import { Card } from "../common/layout/Card";
+import { DeferredContent } from "../common/layout/DeferredContent";
 import { EditorContent } from "../common/layout/EditorContent";
 import { Screen } from "../common/layout/Screen";
 import { StackHeader } from "../common/layout/StackHeader";
@@ -19,8 +19,6 @@ export function CheckInPage(props: PageProps<"CheckIn">) {
   const { t } = useTranslation("checkIns");
   const page = useCheckInPage(props);
   const { date, today, checkIn } = page;
-  // The footer is below the fold, so it mounts after the first frame.
-  const isFooterMounted = useDeferredValue(true, false);
   const deleteButton = checkIn && (
     <IconButton icon={Trash} label={t("delete")} onPress={page.handleDelete} />
   );
@@ -41,7 +39,9 @@ export function CheckInPage(props: PageProps<"CheckIn">) {
           />
         )}
         <CheckInHistory selectedDate={date} onSelectDate={page.handleSelectDate} />
-        {isFooterMounted && <SupportFooter />}
+        <DeferredContent>
+          <SupportFooter />
+        </DeferredContent>
       </EditorContent>
     </Screen>
   );

@@ -2,8 +2,8 @@ import { COLLECTIONS } from "@ringlet/ideas/catalog";
 import type { Idea } from "@ringlet/ideas/ideaSchema";
 import { listCollectionIdeas } from "@ringlet/ideas/relatedIdeas";
 import { ScrollView, View } from "react-native";
-import { useDeferredSlice } from "../../hooks/useDeferredSlice";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { DeferredContent } from "../common/layout/DeferredContent";
 import { CollectionCard } from "./CollectionCard";
 
 const INITIAL_CARD_COUNT = 3;
@@ -14,7 +14,11 @@ export function CollectionCarousel({ kind }: { kind: Idea["kind"] }) {
   const collections = COLLECTIONS.filter((collection) =>
     listCollectionIdeas(collection).some((idea) => idea.kind === kind),
   );
-  const mountedCollections = useDeferredSlice(collections, INITIAL_CARD_COUNT);
+  const cards = collections.map((collection) => (
+    <View key={collection.id} className={cellClassName}>
+      <CollectionCard collection={collection} />
+    </View>
+  ));
 
   return (
     <View className="-mx-4">
@@ -24,11 +28,8 @@ export function CollectionCarousel({ kind }: { kind: Idea["kind"] }) {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2.5 px-4"
       >
-        {mountedCollections.map((collection) => (
-          <View key={collection.id} className={cellClassName}>
-            <CollectionCard collection={collection} />
-          </View>
-        ))}
+        {cards.slice(0, INITIAL_CARD_COUNT)}
+        <DeferredContent>{cards.slice(INITIAL_CARD_COUNT)}</DeferredContent>
       </ScrollView>
     </View>
   );

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { ChipTabs } from "../common/controls/ChipTabs";
 import { TextButton } from "../common/controls/TextButton";
+import { DeferredContent } from "../common/layout/DeferredContent";
 import { Grid } from "../common/layout/Grid";
 import { ScrollContent } from "../common/layout/ScrollContent";
 import { SectionHeading } from "../common/layout/SectionHeading";
@@ -58,11 +59,13 @@ export const IdeaBrowser = memo(function IdeaBrowser({ filter, onFilterChange }:
           <CollectionCarousel kind={filter} />
           <Recommendations kind={filter} />
           <SectionHeading title={t("categories.title")} />
-          <Grid initialCellCount={4}>
-            {CATEGORIES.map((category) => (
-              <CategoryCard key={category.id} category={category} preferredKind={filter} />
-            ))}
-          </Grid>
+          <DeferredContent>
+            <Grid>
+              {CATEGORIES.map((category) => (
+                <CategoryCard key={category.id} category={category} preferredKind={filter} />
+              ))}
+            </Grid>
+          </DeferredContent>
         </>
       )}
     </ScrollContent>

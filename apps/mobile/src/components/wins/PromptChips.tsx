@@ -1,13 +1,16 @@
 import { DAY_MS, type LocalDate } from "@ringlet/domain/dates/localDate";
 import { WIN_PROMPTS } from "@ringlet/ideas/winPrompts";
 import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useToday } from "../../hooks/storeHooks";
 import { ChoiceChip } from "../common/controls/ChoiceChip";
+import { DeferredContent } from "../common/layout/DeferredContent";
 
 const PROMPTS_PER_ROW = 6;
 const PROMPTS_PER_DAY = 2 * PROMPTS_PER_ROW;
+const INITIAL_CHIP_COUNT = 3;
 
 /** Each date continues through `WIN_PROMPTS` from where the previous date stopped. */
 function listDailyPrompts(date: LocalDate) {
@@ -36,10 +39,19 @@ export function PromptChips({ onSelect }: { onSelect(prompt: string): void }) {
         keyboardShouldPersistTaps="handled"
       >
         <View className="px-4">
-          <View className="flex-row gap-2">{chips.slice(0, PROMPTS_PER_ROW)}</View>
-          <View className="flex-row gap-2">{chips.slice(PROMPTS_PER_ROW)}</View>
+          <ChipRow chips={chips.slice(0, PROMPTS_PER_ROW)} />
+          <ChipRow chips={chips.slice(PROMPTS_PER_ROW)} />
         </View>
       </ScrollView>
+    </View>
+  );
+}
+
+function ChipRow({ chips }: { chips: ReactNode[] }) {
+  return (
+    <View className="flex-row gap-2">
+      {chips.slice(0, INITIAL_CHIP_COUNT)}
+      <DeferredContent>{chips.slice(INITIAL_CHIP_COUNT)}</DeferredContent>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect, useRef } from "react";
+import type { ReactNode } from "react";
 import { SectionList, View } from "react-native";
 import { CONTENT_PADDING } from "../layout/contentPadding";
 import { GroupedRow } from "./GroupedRow";
@@ -18,8 +18,6 @@ type GroupedListProps<Row> = {
   footer?: ReactNode;
   /** The cells in the first frame: one for each row, and one for each section's start and end. */
   initialCellCount?: number;
-  /** The list scrolls to its top when this value changes. */
-  scrollResetKey?: string;
   /** Called near the end of the list, to load an earlier part of a long history. */
   onEndReached?(): void;
 };
@@ -32,19 +30,10 @@ export function GroupedList<Row>({
   header,
   footer,
   initialCellCount = 14,
-  scrollResetKey,
   onEndReached,
 }: GroupedListProps<Row>) {
-  const listRef = useRef<SectionList<Row, ListSection<Row>>>(null);
-
-  useLayoutEffect(() => {
-    if (scrollResetKey === undefined) return;
-    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
-  }, [scrollResetKey]);
-
   return (
     <SectionList<Row, ListSection<Row>>
-      ref={listRef}
       sections={sections}
       keyExtractor={getRowKey}
       renderItem={({ item, index, section }) => (
