@@ -2,17 +2,13 @@ import { render } from "@testing-library/react-native";
 import { DeferredContent } from "./DeferredContent";
 
 test("renders the fallback and then the children", () => {
-  const renderedNames = [];
-  function Probe({ name }) {
-    renderedNames.push(name);
-    return null;
-  }
+  const Content = jest.fn(() => null);
 
   render(
-    <DeferredContent fallback={<Probe name="fallback" />}>
-      <Probe name="children" />
+    <DeferredContent fallback={<Content name="fallback" />}>
+      <Content name="children" />
     </DeferredContent>,
   );
 
-  expect(renderedNames).toEqual(["fallback", "children"]);
+  expect(Content.mock.calls.map(([props]) => props.name)).toEqual(["fallback", "children"]);
 });
