@@ -13,7 +13,7 @@ import type { ImportFile } from "./openImportFile";
 export async function restoreStorage(storage: KeyValueStorage, file: ImportFile): Promise<void> {
   const keys = await storage.getAllKeys();
   const revision = Math.max(EMPTY_REVISION, ...keys.map(getKeyRevision));
-  const writeRows = createSnapshotWriter(storage, { revision, locations: {}, rows: new Map() });
+  const { writeRows } = createSnapshotWriter(storage, { revision, locations: {}, rows: new Map() });
   await writeRows(splitIntoRows(mergeImportedData(file, EMPTY_USER_DATA)));
 }
 

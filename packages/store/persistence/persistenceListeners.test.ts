@@ -41,6 +41,17 @@ test.each(["inactive", "background"] as const)(
   },
 );
 
+test("a change counts as saved when its stale keys cannot be removed", async () => {
+  const { store, storage, readStoredLook } = await openStoreOnFaultyStorage();
+  vi.spyOn(storage, "multiRemove").mockRejectedValue(new Error("multiRemove failed"));
+
+  store.dispatch(settingsChanged({ look: "calm" }));
+  await vi.advanceTimersByTimeAsync(100);
+
+  expect(await readStoredLook()).toBe("calm");
+  expect(selectHasWriteFailed(store.getState())).toBe(false);
+});
+
 describe("a change whose write failed", () => {
   async function openStoreWithFailedWrite() {
     const context = await openStoreOnFaultyStorage();

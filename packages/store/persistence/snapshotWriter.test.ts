@@ -122,6 +122,14 @@ describe("after a rejected pointer write that took effect", () => {
     expect(await loadData(storage)).toEqual(oldData);
   });
 
+  test("removeStaleKeys rejects and keeps the rows in use", async () => {
+    const { storage, database } = await openWithRejectedCommit();
+
+    await expect(database.removeStaleKeys()).rejects.toThrow("is unknown");
+
+    expect(await loadData(storage)).toEqual(newData);
+  });
+
   test("an interrupted retry does not overwrite the rows in use", async () => {
     const { storage, database } = await openWithRejectedCommit();
     storage.faults.mutationLimit = storage.mutatedKeys.length + 3;

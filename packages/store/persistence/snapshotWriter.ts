@@ -15,8 +15,8 @@ import {
 const MAX_PART_LENGTH = 300_000;
 
 /**
- * Returns a function that stores `rows` atomically: the changed rows and a manifest go under new
- * keys, and then one write of the pointer commits them. Calls run one at a time.
+ * `writeRows` stores `rows` atomically: the changed rows and a manifest go under new keys, and then
+ * one write of the pointer commits them. Calls of both methods run one at a time.
  */
 export function createSnapshotWriter(storage: KeyValueStorage, initialSnapshot: Snapshot) {
   const enqueueTask = createSerialQueue();
@@ -53,7 +53,16 @@ export function createSnapshotWriter(storage: KeyValueStorage, initialSnapshot: 
     }
   }
 
-  return (rows: Rows) => enqueueTask(() => writeRows(rows));
+  async function removeStaleKeys(): Promise<void> {
+    // After a rejected pointer write, the keys in use may be those of either revision.
+    if (!isPointerKnown) throw new Error(`The value of storage key "${POINTER_KEY}" is unknown`);
+    await removeUnreferencedKeys(storage, committed);
+  }
+
+  return {
+    writeRows: (rows: Rows) => enqueueTask(() => writeRows(rows)),
+    removeStaleKeys: () => enqueueTask(removeStaleKeys),
+  };
 }
 
 /** Commits an empty database and removes whatever was stored before. */

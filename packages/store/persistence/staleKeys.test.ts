@@ -45,3 +45,12 @@ test("keys that a write failed to remove are removed by the next write", async (
 
   expect(storage.values.size).toBe(keyCount);
 });
+
+test("removeStaleKeys keeps the rows of a concurrent write", async () => {
+  const { storage, database } = await openWrittenDatabase();
+  const expectedData = buildDataDoneOn("2027-08-01");
+
+  await Promise.all([database.writeData(expectedData), database.removeStaleKeys()]);
+
+  expect((await openDatabase(storage)).loadedData).toEqual(expectedData);
+});

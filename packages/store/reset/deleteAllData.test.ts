@@ -97,6 +97,41 @@ describe("deleteAllData", () => {
   });
 });
 
+describe("deleteAllData while storage keys cannot be removed", () => {
+  async function openWithRejectedRemovals() {
+    const populatedStore = await openPopulatedStore();
+    const multiRemove = vi
+      .spyOn(populatedStore.storage, "multiRemove")
+      .mockRejectedValue(new Error("multiRemove failed"));
+    return { ...populatedStore, multiRemove };
+  }
+
+  test("reports a failure on every attempt", async () => {
+    const { store } = await openWithRejectedRemovals();
+
+    expect(await store.dispatch(deleteAllData())).toBe("storageFailed");
+    expect(await store.dispatch(deleteAllData())).toBe("storageFailed");
+  });
+
+  test("keeps the lock", async () => {
+    const { store, readSecrets } = await openWithRejectedRemovals();
+
+    await store.dispatch(deleteAllData());
+
+    expect(await readSecrets()).toContain("appLock");
+  });
+
+  test("removes the records on a retry after the storage recovers", async () => {
+    const { store, storage, multiRemove } = await openWithRejectedRemovals();
+    await store.dispatch(deleteAllData());
+    multiRemove.mockRestore();
+
+    expect(await store.dispatch(deleteAllData())).toBe("deleted");
+
+    expect([...storage.values.values()].join()).not.toContain("habit-1");
+  });
+});
+
 test("deleteAllDataWithoutStore keeps the secrets when the storage cannot be cleared", async () => {
   const { services, storage, readSecrets } = await openPopulatedStore();
   storage.faults.mutationLimit = 0;

@@ -5,16 +5,21 @@ import { EMPTY_USER_DATA } from "../userData";
 import { deleteSecrets } from "./deleteSecrets";
 
 /**
- * After `storageFailed` the records are still stored. After `cleanupFailed` they are deleted, but a
- * secret, a sign-in or a temporary file remains. Both leave the app lock on.
+ * After `storageFailed` records remain in storage, even if the state is empty. After `cleanupFailed`
+ * they are deleted, but a secret, a sign-in or a temporary file remains. Both leave the app lock on.
  */
 export type DeletionResult = "deleted" | "storageFailed" | "cleanupFailed";
 
 /** The reminder and widget listeners clear their own data in response to `userDataReplaced`. */
 export function deleteAllData(): AppThunk<Promise<DeletionResult>> {
   return async (dispatch, _getState, context) => {
-    const isStored = await dispatch(commitUserData(EMPTY_USER_DATA)).catch(() => false);
-    if (!isStored) return "storageFailed";
+    try {
+      const isStored = await dispatch(commitUserData(EMPTY_USER_DATA));
+      if (!isStored) return "storageFailed";
+      await context.database.removeStaleKeys();
+    } catch {
+      return "storageFailed";
+    }
     return deleteDataOutsideStorage(context);
   };
 }
