@@ -102,6 +102,19 @@ describe("the chore editor", () => {
     expect(Object.values(items)).toEqual([{ ...ideaChore, title: "Water the fern" }]);
   });
 
+  test("keeps the chore's reminder while the Keeping up reminder is off", async () => {
+    const remindedChore = buildChore({ reminder: true });
+    const app = await openList({ items: [remindedChore] });
+    await pressButton(/^Water the plants, /);
+    await pressButton("Edit");
+    await enterText("Name", "Water the fern");
+
+    await pressButton("Save");
+
+    const { items } = await app.readStoredData();
+    expect(Object.values(items)).toEqual([{ ...remindedChore, title: "Water the fern" }]);
+  });
+
   test.each([
     ["Name", "  ", "Name can’t be empty."],
     ["Number of weeks", "99999999999", "The number can be at most 365."],

@@ -26,17 +26,24 @@ export function useChoreEditorPage(params: RootStackParamList["ChoreEditor"]) {
   const dispatch = useAppDispatch();
   const chore = useAppSelector((state) => selectItemOfKind(state, "chore", params?.itemId));
   const isSectionReminderOn = useAppSelector(selectReminderSettings).recurringItemsTime !== null;
+  // A chore's reminder fires only while the Keeping up reminder is on. Until then its switch is
+  // shown as off, and a save preserves the stored value.
+  const hasInactiveReminder = chore?.reminder === true && !isSectionReminderOn;
 
-  // A chore's reminder fires only while the Keeping up reminder is on.
-  function enableSectionReminder(draft: ChoreDraft) {
-    if (!draft.reminder || isSectionReminderOn) return;
+  function preserveInactiveReminder(draft: ChoreDraft): ChoreDraft {
+    return { ...draft, reminder: draft.reminder || hasInactiveReminder };
+  }
+
+  function enableSectionReminder() {
+    const isSwitchOn = form.getValues("reminder");
+    if (!isSwitchOn || isSectionReminderOn) return;
     const { recurringItemsTime } = DEFAULT_REMINDER_TIMES;
     dispatch(updateReminderSettings({ recurringItemsTime }));
   }
 
   const { form, handleSave } = useIntervalItemEditor<ChoreDraft>({
     item: chore,
-    schema: choreDraftSchema,
+    schema: choreDraftSchema.transform(preserveInactiveReminder),
     defaultValues: chore
       ? { ...chore, reminder: chore.reminder && isSectionReminderOn }
       : createDraft(params?.ideaId),
