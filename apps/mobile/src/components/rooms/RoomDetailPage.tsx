@@ -23,6 +23,7 @@ export function RoomDetailPage({ navigation, route }: PageProps<"RoomDetail">) {
     <Screen
       header={
         <StackHeader
+          title={room.name}
           action={<IconButton icon={Pencil} label={t("actions.edit")} onPress={openRoomEditor} />}
         />
       }

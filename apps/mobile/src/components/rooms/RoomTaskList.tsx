@@ -9,7 +9,7 @@ import { GroupedList } from "../common/lists/GroupedList";
 import { useCollapsibleSection } from "../common/lists/useCollapsibleSection";
 import { DeepTasksSwitch } from "./DeepTasksSwitch";
 import { DeleteRoomButton } from "./DeleteRoomButton";
-import { RoomSummary } from "./RoomSummary";
+import { RoomFreshnessCard } from "./RoomFreshnessCard";
 
 export function RoomTaskList({ room }: { room: Room }) {
   const { t } = useTranslation("rooms");
@@ -27,7 +27,7 @@ export function RoomTaskList({ room }: { room: Room }) {
 
   return (
     <GroupedList
-      header={<RoomSummary room={room} taskCount={activeTasks.length} />}
+      header={<RoomFreshnessCard roomId={room.id} />}
       sections={[
         {
           key: "essential",

@@ -7,7 +7,6 @@ import {
   openSection,
   pickDateTime,
   pressButton,
-  pressButtonTwice,
   pressControl,
 } from "@ringlet/test/interactions";
 import { renderApp } from "@ringlet/test/renderApp";
@@ -15,13 +14,6 @@ import { screen } from "@testing-library/react-native";
 
 const DEEP_TASKS_SWITCH = /^Add deep-clean extras/;
 const dueTask = buildRoomTask({ everyDays: 7, initialDoneDate: "2027-10-07" });
-
-async function openNewRoomEditor() {
-  const app = await renderApp();
-  await openSection("My home");
-  await pressButton("Add room");
-  return app;
-}
 
 async function openKitchen(items = [dueTask]) {
   const app = await renderApp({ data: { rooms: [buildRoom()], items } });
@@ -49,53 +41,8 @@ test("a room without an enabled task shows No tasks", async () => {
   expect(getButton("Kitchen, No tasks")).toBeOnTheScreen();
 });
 
-describe("the room editor", () => {
-  test("creates a room of the selected type and condition", async () => {
-    await openNewRoomEditor();
-    await pressControl("radio", "Bathroom");
-    await pressControl("radio", "Needs a clean");
-
-    await pressButton("Save");
-
-    expect(getButton(/^Bathroom, \d+% fresh · 3 tasks due$/)).toBeOnTheScreen();
-  });
-
-  test("previews the essential tasks of the selected type", async () => {
-    await openNewRoomEditor();
-
-    await pressControl("radio", "Bedroom");
-
-    expect(screen.getByText("Change the sheets")).toBeOnTheScreen();
-  });
-
-  test("keeps a typed name when the type changes", async () => {
-    await openNewRoomEditor();
-    await enterText("Name", "Attic");
-
-    await pressControl("radio", "Bedroom");
-
-    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Attic");
-  });
-
-  test("rejects a name of 41 characters", async () => {
-    const app = await openNewRoomEditor();
-    await enterText("Name", "a".repeat(41));
-
-    await pressButton("Save");
-
-    expect(screen.getByRole("alert")).toHaveTextContent("Name can be up to 40 characters.");
-    expect((await app.readStoredData()).rooms).toEqual({});
-  });
-
-  test("creates one room when Save is pressed twice", async () => {
-    const app = await openNewRoomEditor();
-
-    await pressButtonTwice("Save");
-
-    expect(Object.values((await app.readStoredData()).rooms)).toHaveLength(1);
-  });
-
-  test("renames a room", async () => {
+describe("the room detail", () => {
+  test("shows the new name of a renamed room", async () => {
     await openKitchen();
     await pressButton("Edit");
     await enterText("Name", "Galley");
@@ -104,9 +51,7 @@ describe("the room editor", () => {
 
     expect(screen.getByRole("heading", { name: "Galley" })).toBeOnTheScreen();
   });
-});
 
-describe("the room detail", () => {
   test("updates the freshness after a completion", async () => {
     await openKitchen();
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { getDefaultRoomType, getUniqueRoomName } from "@ringlet/domain/rooms/roomDefaults";
 import { type RoomDraft, type RoomType, roomDraftSchema } from "@ringlet/domain/rooms/roomSchema";
-import { selectRoom } from "@ringlet/store/rooms/roomSelectors";
+import { selectRoom, selectSortedRooms } from "@ringlet/store/rooms/roomSelectors";
 import { createRoom, updateRoom } from "@ringlet/store/rooms/roomThunks";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -14,6 +15,9 @@ export function useRoomEditorPage(roomId: string | undefined) {
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
   const room = useAppSelector((state) => selectRoom(state, roomId));
+  const otherRooms = useAppSelector(selectSortedRooms).filter(({ id }) => id !== roomId);
+  const defaultType = getDefaultRoomType(otherRooms);
+  const getDefaultName = (type: RoomType) => getUniqueRoomName(t(`types.${type}`), otherRooms);
 
   function saveDraft(draft: RoomDraft) {
     if (room) {
@@ -27,7 +31,12 @@ export function useRoomEditorPage(roomId: string | undefined) {
 
   const { form, handleSave } = useEditorForm<RoomDraft, RoomDraft>({
     schema: roomDraftSchema,
-    defaultValues: { name: t("types.kitchen"), type: "kitchen", condition: "moderate", ...room },
+    defaultValues: {
+      name: getDefaultName(defaultType),
+      type: defaultType,
+      condition: "moderate",
+      ...room,
+    },
     fieldLabels: { name: t("editor.name") },
     onSave: saveDraft,
   });
@@ -36,9 +45,9 @@ export function useRoomEditorPage(roomId: string | undefined) {
 
   function handleTypeChange(nextType: RoomType) {
     const name = form.getValues("name").trim();
-    const hasCustomName = name !== "" && name !== t(`types.${typeField.value}`);
+    const hasCustomName = name !== "" && name !== getDefaultName(typeField.value);
     if (!hasCustomName)
-      form.setValue("name", t(`types.${nextType}`), { shouldDirty: true, shouldValidate: true });
+      form.setValue("name", getDefaultName(nextType), { shouldDirty: true, shouldValidate: true });
     typeField.onChange(nextType);
   }
 
