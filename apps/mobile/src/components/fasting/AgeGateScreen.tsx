@@ -35,7 +35,7 @@ export function AgeGateScreen() {
           title={t("gate.title")}
           message={t("gate.message")}
         />
-        <FastingDisclaimer />
+        <FastingDisclaimer variant="full" />
       </ScrollContent>
     </Screen>
   );

@@ -29,8 +29,8 @@ export function FastLogScreen() {
         header={
           <>
             <FastStatusCard />
+            <FastingDisclaimer variant="short" />
             <FastWeekCard />
-            <FastingDisclaimer />
           </>
         }
         selectMonths={selectFastMonths}

@@ -38,6 +38,14 @@ describe("the age gate", () => {
     expect(settings.ageConfirmed18).toBe(false);
   });
 
+  test("shows the full disclaimer", async () => {
+    await renderApp();
+
+    await openSection("Fasting");
+
+    expect(screen.getByText(/not medical advice.*eating disorder/)).toBeOnTheScreen();
+  });
+
   test("stays confirmed after a restart", async () => {
     const app = await renderApp();
     await openSection("Fasting");
@@ -56,6 +64,12 @@ describe("the age gate", () => {
 
     expect(getButton("Fasting, For ages 18 and over")).toBeOnTheScreen();
   });
+});
+
+test("the log shows the short disclaimer", async () => {
+  await openFasting();
+
+  expect(screen.getByText(/^Not medical advice/)).toBeOnTheScreen();
 });
 
 describe("an open fast", () => {
