@@ -4,7 +4,7 @@ import {
   type FastIssue,
   getConflictIssue,
   getFastIssue,
-} from "@ringlet/domain/fasting/fastLog";
+} from "@ringlet/domain/fasting/fastDraft";
 import { type Fast, fastSchema } from "@ringlet/domain/fasting/fastSchema";
 import type { AppThunk } from "../storeTypes";
 import { selectFast, selectFastLog, selectOpenFast } from "./fastSelectors";

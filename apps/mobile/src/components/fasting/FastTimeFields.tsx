@@ -1,4 +1,4 @@
-import type { FastDraft } from "@ringlet/domain/fasting/fastLog";
+import type { FastDraft } from "@ringlet/domain/fasting/fastDraft";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useToday } from "../../hooks/storeHooks";

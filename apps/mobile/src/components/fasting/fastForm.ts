@@ -1,5 +1,5 @@
 import { toDateTime, toLocalDate, toLocalTime, toTimestamp } from "@ringlet/domain/dates/localDate";
-import type { FastDraft, FastIssue } from "@ringlet/domain/fasting/fastLog";
+import type { FastDraft, FastIssue } from "@ringlet/domain/fasting/fastDraft";
 import type { Fast } from "@ringlet/domain/fasting/fastSchema";
 import { localDateSchema, localTimeSchema } from "@ringlet/domain/records/fieldSchemas";
 import { i18n } from "@ringlet/i18n/i18n";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type FastDraft, getFastIssue } from "@ringlet/domain/fasting/fastLog";
+import { type FastDraft, getFastIssue } from "@ringlet/domain/fasting/fastDraft";
 import { selectFast, selectFastLog } from "@ringlet/store/fasting/fastSelectors";
 import { saveFast } from "@ringlet/store/fasting/fastThunks";
 import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
