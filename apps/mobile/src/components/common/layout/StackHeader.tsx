@@ -18,7 +18,7 @@ export function StackHeader({ title, action }: { title?: string; action?: ReactN
       <IconButton icon={ChevronLeft} label={t("actions.back")} onPress={navigation.goBack} />
       <View className="flex-1">
         {title ? (
-          <AppText role="heading" variant="heading" className="text-center">
+          <AppText role="heading" variant="heading" numberOfLines={3} className="text-center">
             {title}
           </AppText>
         ) : null}
