@@ -40,7 +40,7 @@ function createFakeLifecycle() {
 function createFakeWakeLock() {
   const wakeLock = {
     isHeld: false,
-    acquire() {
+    acquireLock() {
       wakeLock.isHeld = true;
       return () => {
         wakeLock.isHeld = false;

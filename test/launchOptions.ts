@@ -1,8 +1,11 @@
 import type { UserDataOverrides } from "./builders";
 import type { TestServices } from "./createTestServices";
 
-/** A Thursday, in local time. */
-export const DEFAULT_NOW = "2027-10-14T10:00";
+/** A Thursday. */
+export const TODAY = "2027-10-14";
+
+/** In local time. */
+export const DEFAULT_NOW = `${TODAY}T10:00`;
 
 export type LaunchOptions = {
   /** What the storage holds at launch. Ignored when `services.storage` is given. */

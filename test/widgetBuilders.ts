@@ -2,9 +2,7 @@ import type { Mood } from "@ringlet/domain/checkIns/checkInSchema";
 import { createWidgetSnapshot } from "@ringlet/domain/widget/createWidgetSnapshot";
 import type { WidgetAction } from "@ringlet/domain/widget/widgetAction";
 import { buildCompletions, buildHabit, buildUserData, type UserDataOverrides } from "./builders";
-
-/** The date of `DEFAULT_NOW`. */
-export const TODAY = "2027-10-14";
+import { TODAY } from "./launchOptions";
 
 export function buildIncrementAction({ id = "action-1", itemId = "habit-1", date = TODAY } = {}) {
   return { type: "incrementCompletion", id, itemId, date } satisfies WidgetAction;

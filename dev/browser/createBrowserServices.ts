@@ -42,7 +42,7 @@ export function createBrowserServices(parameters: URLSearchParams): AppServices 
     secretStorage: isInMemory ? createMemorySecretStorage() : browserSecretStorage,
     shareSheet: { shareText: async (text) => window.alert(text) },
     storage: createPreviewStorage(parameters),
-    wakeLock: { acquire: () => () => {} },
+    wakeLock: { acquireLock: () => () => {} },
     widgetBridge: createFakeWidgetBridge(),
   };
 }

@@ -17,8 +17,7 @@ test("each date of a date range has only no-break spaces", () => {
 test("each date of a fast has only no-break spaces", () => {
   const startAt = toDateTime(toTimestamp("2027-10-03", "20:15"));
   const endAt = toDateTime(toTimestamp("2027-10-04", "10:00"));
+  const fast = { id: "fast-1", date: "2027-10-03", startAt, endAt };
 
-  expect(describeFastRange({ id: "fast-1", startAt, endAt }, formatters)).toBe(
-    "3\u00a0Oct, 20:15 – 4\u00a0Oct, 10:00",
-  );
+  expect(describeFastRange(fast, formatters)).toBe("3\u00a0Oct, 20:15 – 4\u00a0Oct, 10:00");
 });

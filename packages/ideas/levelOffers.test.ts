@@ -2,10 +2,10 @@ import { addDays } from "@ringlet/domain/dates/localDate";
 import type { Habit, IdeaLevel } from "@ringlet/domain/habits/habitSchema";
 import { buildCompletions } from "@ringlet/test/builders";
 import { buildIdeaHabit } from "@ringlet/test/ideaBuilders";
+import { TODAY } from "@ringlet/test/launchOptions";
 import { expect, test } from "vitest";
 import { getLevelOffer } from "./levelOffers";
 
-const TODAY = "2027-10-14";
 const CURRENT_MONDAY = "2027-10-11";
 const MONDAY_THREE_WEEKS_AGO = "2027-09-20";
 

@@ -3,13 +3,13 @@ import type { Goal } from "@ringlet/domain/goals/goalSchema";
 import type { Item } from "@ringlet/domain/items/itemSchema";
 import { buildGoal } from "@ringlet/test/goalBuilders";
 import { buildIdeaHabit } from "@ringlet/test/ideaBuilders";
+import { TODAY } from "@ringlet/test/launchOptions";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { CATEGORIES, HABIT_IDEAS } from "./catalog";
 import { getIdeaRecommendations } from "./recommendations";
 import { SITUATIONAL_IDEA_IDS } from "./situationalIdeas";
 
-const TODAY = "2027-10-14";
 const HABIT_IDEA_IDS = HABIT_IDEAS.map(({ id }) => id);
 
 const buildHabits = (ideaIds: string[]) => ideaIds.map((ideaId) => buildIdeaHabit(ideaId));

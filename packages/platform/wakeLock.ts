@@ -1,4 +1,4 @@
 export type WakeLock = {
   /** Keeps the screen on until the returned function is called. */
-  acquire(): () => void;
+  acquireLock(): () => void;
 };

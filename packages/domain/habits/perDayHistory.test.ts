@@ -1,9 +1,9 @@
 import { buildHabit } from "@ringlet/test/builders";
+import { TODAY } from "@ringlet/test/launchOptions";
 import { expect, test } from "vitest";
 import type { Habit } from "./habitSchema";
 import { getNextPerDayHistory, getPerDayOn } from "./perDayHistory";
 
-const TODAY = "2027-10-14";
 const habit = buildHabit({ perDay: 4 });
 
 function changePerDay(previous: Habit, nextPerDay: number, { today = TODAY, todayCount = 0 } = {}) {

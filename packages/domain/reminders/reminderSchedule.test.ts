@@ -1,5 +1,6 @@
 import { buildChore, buildCompletions, buildHabit, buildPerson } from "@ringlet/test/builders";
 import { buildRunningSession } from "@ringlet/test/focusBuilders";
+import { TODAY } from "@ringlet/test/launchOptions";
 import {
   buildReminderSettings,
   buildScheduleSources,
@@ -11,8 +12,6 @@ import { MONDAY_TO_FRIDAY_MASK } from "../dates/weekdays";
 import { createMonthlyLog } from "../records/monthlyLog";
 import { getReminderSchedule, type ScheduleSources } from "./reminderSchedule";
 
-/** A Thursday. */
-const TODAY = "2027-10-14";
 const NOW = toTimestamp(TODAY, "10:00");
 const habit = buildHabit({ reminderTime: "18:00" });
 

@@ -1,12 +1,11 @@
 import { buildRoomTask } from "@ringlet/test/builders";
+import { TODAY } from "@ringlet/test/launchOptions";
 import fc from "fast-check";
 import { assert, expect, test } from "vitest";
 import { addDays } from "../dates/localDate";
 import { getItemStatus } from "../items/itemStatus";
 import { getFreshnessSummary } from "./freshness";
 import type { RoomTask } from "./roomTaskSchema";
-
-const TODAY = "2027-10-14";
 
 function buildTask(everyDays: number, elapsedDayCount: number) {
   return buildRoomTask({ everyDays, initialDoneDate: addDays(TODAY, -elapsedDayCount) });

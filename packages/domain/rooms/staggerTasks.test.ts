@@ -1,10 +1,9 @@
+import { TODAY } from "@ringlet/test/launchOptions";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { addDays } from "../dates/localDate";
 import { type RoomCondition, roomConditionSchema } from "./roomSchema";
 import { staggerTasks } from "./staggerTasks";
-
-const TODAY = "2027-10-14";
 
 const tasksArbitrary = fc.array(fc.record({ everyDays: fc.integer({ min: 1, max: 365 }) }));
 const conditionArbitrary = fc.constantFrom(...roomConditionSchema.options);

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { dateTimeSchema, localDateSchema } from "../records/fieldSchemas";
 
-/** Stored state that belongs to this phone, and is neither exported nor imported. */
+/** Device-bound stored state, which is neither exported nor imported. */
 export const deviceStateSchema = z.object({
   lastExportAt: dateTimeSchema.nullable().default(null),
   lastBackupAt: dateTimeSchema.nullable().default(null),

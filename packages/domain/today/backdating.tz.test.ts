@@ -1,9 +1,9 @@
 import { buildChore, buildCompletions, buildHabit } from "@ringlet/test/builders";
+import { TODAY } from "@ringlet/test/launchOptions";
 import { expect, test } from "vitest";
 import { toDateTime, toTimestamp } from "../dates/localDate";
 import { canBackdateCompletion } from "./backdating";
 
-const TODAY = "2027-10-14";
 const YESTERDAY = "2027-10-13";
 const THURSDAY_MASK = 0b000_1000;
 const now = toTimestamp(TODAY, "00:30");

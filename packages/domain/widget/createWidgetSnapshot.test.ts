@@ -7,7 +7,8 @@ import {
   buildRoomTask,
 } from "@ringlet/test/builders";
 import { buildCheckIn } from "@ringlet/test/checkInBuilders";
-import { buildWidgetSnapshot, TODAY, WIDGET_DATA } from "@ringlet/test/widgetBuilders";
+import { TODAY } from "@ringlet/test/launchOptions";
+import { buildWidgetSnapshot, WIDGET_DATA } from "@ringlet/test/widgetBuilders";
 import { expect, test } from "vitest";
 import { MONDAY_TO_FRIDAY_MASK } from "../dates/weekdays";
 import { createMonthlyLog } from "../records/monthlyLog";

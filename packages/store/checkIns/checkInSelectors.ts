@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { type DateRange, getMonthKey, type LocalDate } from "@ringlet/domain/dates/localDate";
 import { listRecordsInRange } from "@ringlet/domain/records/monthlyLog";
+import { compareStrings } from "@ringlet/domain/records/ordering";
 import type { RootState } from "../storeTypes";
 
 const selectCheckIns = (state: RootState) => state.data.checkIns;
@@ -19,6 +20,6 @@ export const selectCheckInsInRange = createSelector(
   ],
   (checkIns, startDate, endDate) =>
     listRecordsInRange(checkIns, { startDate, endDate }).sort((left, right) =>
-      left.date < right.date ? 1 : -1,
+      compareStrings(right.date, left.date),
     ),
 );

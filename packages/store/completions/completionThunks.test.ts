@@ -1,5 +1,6 @@
 import { getCompletionCount, listDoneDates } from "@ringlet/domain/completions/completionLog";
 import { buildCompletions, buildHabit, buildRoom, buildRoomTask } from "@ringlet/test/builders";
+import { TODAY } from "@ringlet/test/launchOptions";
 import { openTestStore } from "@ringlet/test/openTestStore";
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { itemsDeleted } from "../items/itemsSlice";
@@ -15,7 +16,6 @@ import {
   setCompletionCount,
 } from "./completionThunks";
 
-const TODAY = "2027-10-14";
 const YESTERDAY = "2027-10-13";
 const habit = buildHabit({ perDay: 3, target: 21 });
 

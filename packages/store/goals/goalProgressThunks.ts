@@ -6,7 +6,7 @@ import { refreshToday } from "../today/todayThunks";
 import { selectGoalMilestones, selectMilestone } from "./milestoneSelectors";
 import { saveGoal } from "./saveGoal";
 
-/** Does nothing when the milestone no longer exists, as when Undo outlives a deletion. */
+/** Does nothing when the milestone no longer exists, as when Undo is pressed after its deletion. */
 export function setMilestoneDoneAt(milestoneId: string, doneAt: string | null): AppThunk {
   return (dispatch, getState) => {
     const goalId = selectMilestone(getState(), milestoneId)?.goalId;

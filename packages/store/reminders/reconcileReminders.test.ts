@@ -9,9 +9,9 @@ import {
   type UserDataOverrides,
 } from "@ringlet/test/builders";
 import { createFakeReminders } from "@ringlet/test/createFakeReminders";
-import { DEFAULT_NOW } from "@ringlet/test/launchOptions";
+import { DEFAULT_NOW, TODAY } from "@ringlet/test/launchOptions";
 import { buildReminderSettings, listOccurrences } from "@ringlet/test/reminderBuilders";
-import { buildIncrementAction, buildMoodAction, TODAY } from "@ringlet/test/widgetBuilders";
+import { buildIncrementAction, buildMoodAction } from "@ringlet/test/widgetBuilders";
 import { expect, test, vi } from "vitest";
 import { reconcileRemindersFromStorage } from "./reconcileReminders";
 

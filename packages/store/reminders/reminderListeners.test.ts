@@ -1,8 +1,9 @@
 import { buildHabit } from "@ringlet/test/builders";
 import type { LaunchOptions } from "@ringlet/test/launchOptions";
+import { TODAY } from "@ringlet/test/launchOptions";
 import { openTestStore } from "@ringlet/test/openTestStore";
 import { buildReminderSettings, listOccurrences } from "@ringlet/test/reminderBuilders";
-import { buildIncrementAction, TODAY } from "@ringlet/test/widgetBuilders";
+import { buildIncrementAction } from "@ringlet/test/widgetBuilders";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { decrementCompletion, incrementCompletion } from "../completions/completionThunks";
 import { pauseSession, startSession } from "../focus/focusThunks";

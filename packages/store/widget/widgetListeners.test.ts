@@ -1,5 +1,6 @@
+import { TODAY } from "@ringlet/test/launchOptions";
 import { openTestStore } from "@ringlet/test/openTestStore";
-import { buildIncrementAction, TODAY, WIDGET_DATA } from "@ringlet/test/widgetBuilders";
+import { buildIncrementAction, WIDGET_DATA } from "@ringlet/test/widgetBuilders";
 import { expect, test, vi } from "vitest";
 import { lockSettingChanged } from "../appLock/appLockSlice";
 import { saveCheckIn } from "../checkIns/checkInThunks";

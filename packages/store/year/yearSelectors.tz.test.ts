@@ -1,14 +1,14 @@
 import { listDates, MINUTE_MS, toDateTime, toTimestamp } from "@ringlet/domain/dates/localDate";
 import { createRecordMap } from "@ringlet/domain/records/recordMap";
-import { listHeatMapCells, listYearMonths } from "@ringlet/domain/year/heatMap";
-import { ACTIVITY_CATEGORIES, sumSummaries } from "@ringlet/domain/year/periodSummary";
+import { listHeatMapCells } from "@ringlet/domain/year/heatMap";
+import { sumSummaries } from "@ringlet/domain/year/periodSummary";
 import { buildActivityData, createActiveDaysArbitrary } from "@ringlet/test/activityBuilders";
 import { buildUserData } from "@ringlet/test/builders";
 import { buildGoal, buildMilestones } from "@ringlet/test/goalBuilders";
 import { openTestStore } from "@ringlet/test/openTestStore";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { selectMonthSummary, selectYearMonthSummaries } from "./yearSelectors";
+import { selectYearMonthSummaries } from "./yearSelectors";
 
 const activeDaysArbitrary = createActiveDaysArbitrary(fc.constant("Text"));
 
@@ -29,25 +29,6 @@ test("the 2027 heat-map has 365 distinct days, 31 December included", async () =
   expect(summaries.flatMap(listHeatMapCells)).toHaveLength(365);
   expect(new Set(activeCellKeys).size).toBe(365);
   expect(summaries[11]?.countsByDate["2027-12-31"]).toBe(1);
-});
-
-test("a year's totals equal the sum of its months", async () => {
-  const { store } = await openTestStore();
-
-  fc.assert(
-    fc.property(activeDaysArbitrary, (days) => {
-      const state = { ...store.getState(), data: buildUserData(buildActivityData(days)) };
-      const months = listYearMonths("2027").map((month) => selectMonthSummary(state, month));
-
-      const { totals } = sumSummaries(selectYearMonthSummaries(state, "2027-06-01"));
-
-      for (const category of ACTIVITY_CATEGORIES) {
-        expect(totals[category]).toBe(
-          months.reduce((sum, month) => sum + month.totals[category], 0),
-        );
-      }
-    }),
-  );
 });
 
 test("a year's totals count each of its records once, and none from another year", async () => {

@@ -2,13 +2,12 @@ import { createMemoryStorage } from "@ringlet/dev/fakes/createMemoryStorage";
 import { createSeededStorage } from "@ringlet/dev/fakes/createSeededStorage";
 import { buildHabit, buildUserData } from "@ringlet/test/builders";
 import { createTestServices } from "@ringlet/test/createTestServices";
-import { DEFAULT_NOW } from "@ringlet/test/launchOptions";
+import { DEFAULT_NOW, TODAY } from "@ringlet/test/launchOptions";
 import { listOccurrences } from "@ringlet/test/reminderBuilders";
 import {
   buildDailyHabits,
   buildIncrementAction,
   buildWidgetSnapshot,
-  TODAY,
   WIDGET_DATA,
   WIDGET_STATES,
   WIDGET_THEMES,

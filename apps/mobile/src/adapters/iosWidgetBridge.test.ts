@@ -6,14 +6,9 @@ import {
   listNodes,
   listNodeTexts,
 } from "@ringlet/test/iosWidgetRuntime";
-import { DEFAULT_NOW } from "@ringlet/test/launchOptions";
+import { DEFAULT_NOW, TODAY } from "@ringlet/test/launchOptions";
 import { openTestStore } from "@ringlet/test/openTestStore";
-import {
-  buildDailyHabits,
-  buildWidgetSnapshot,
-  TODAY,
-  WIDGET_DATA,
-} from "@ringlet/test/widgetBuilders";
+import { buildDailyHabits, buildWidgetSnapshot, WIDGET_DATA } from "@ringlet/test/widgetBuilders";
 import type { WidgetTimelineEntry } from "expo-widgets";
 import { beforeEach, expect, test, vi } from "vitest";
 import { createIosWidgetBridge } from "./iosWidgetBridge";

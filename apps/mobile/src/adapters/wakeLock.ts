@@ -6,7 +6,7 @@ const TAG = "ringlet-focus";
 
 // Both calls reject on Android while there is no activity. The timer does not depend on them.
 export const wakeLock: WakeLock = {
-  acquire() {
+  acquireLock() {
     activateKeepAwakeAsync(TAG).catch(() => {});
     return () => void deactivateKeepAwake(TAG).catch(() => {});
   },

@@ -23,7 +23,7 @@ export function ActiveTimer({ session, throttlePress }: ActiveTimerProps) {
   const isRunning = session.state === "running";
 
   useFocusEffect(
-    useCallback(() => (isRunning ? wakeLock.acquire() : undefined), [isRunning, wakeLock]),
+    useCallback(() => (isRunning ? wakeLock.acquireLock() : undefined), [isRunning, wakeLock]),
   );
 
   function handleStop() {

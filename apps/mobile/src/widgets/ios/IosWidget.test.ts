@@ -8,9 +8,9 @@ import {
   listNodes,
   listNodeTexts,
 } from "@ringlet/test/iosWidgetRuntime";
+import { TODAY } from "@ringlet/test/launchOptions";
 import {
   buildWidgetSnapshot,
-  TODAY,
   WIDGET_DATA,
   WIDGET_STATES,
   WIDGET_THEMES,
