@@ -10,13 +10,29 @@ const pointSpacing = Object.fromEntries(
     .map((step) => [step, `${step * POINTS_PER_SPACING_STEP}px`]),
 );
 
+/** Each sets variables on every view, and some crash NativeWind when a class is added after mount. */
+const DISABLED_PLUGINS = [
+  "backdropFilter",
+  "borderSpacing",
+  "boxShadow",
+  "contain",
+  "filter",
+  "fontVariantNumeric",
+  "gradientColorStops",
+  "preflight",
+  "ringWidth",
+  "scrollSnapType",
+  "touchAction",
+  "transform",
+];
+
 /** @type {import("tailwindcss").Config} */
 module.exports = {
   content: [path.join(__dirname, "src/**/*.{ts,tsx}")],
   presets: [require("nativewind/preset")],
   // The variables come from src/theme/ThemeScope.tsx, so no `dark:` class is needed.
   darkMode: "class",
-  corePlugins: { preflight: false, fontVariantNumeric: false },
+  corePlugins: Object.fromEntries(DISABLED_PLUGINS.map((name) => [name, false])),
   theme: {
     spacing: { ...pointSpacing, px: "1px" },
     colors: {

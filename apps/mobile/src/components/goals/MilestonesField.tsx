@@ -19,7 +19,7 @@ export const MilestonesField = memo(function MilestonesField({ form }: { form: G
       {milestones.length > 0 && (
         <SortableList
           rows={milestones}
-          initialRowCount={7}
+          initialRowCount={6}
           getRowKey={({ id }) => id}
           getRowName={getName}
           renderRow={(milestone, index) => (

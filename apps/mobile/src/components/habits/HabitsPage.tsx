@@ -55,6 +55,7 @@ export function HabitsPage({ navigation }: PageProps<"Habits">) {
     >
       <GroupedList
         header={listHeader}
+        initialCellCount={11}
         sections={[{ key: "active", data: activeHabits }, ...archivedSections]}
         getRowKey={(habit) => habit.id}
         renderRow={(habit) => <ItemRow itemId={habit.id} />}

@@ -1,13 +1,18 @@
 import type { RoomType } from "@ringlet/domain/rooms/roomSchema";
 import { describeInterval } from "@ringlet/i18n/describeSchedule";
 import { ROOM_CHECKLISTS } from "@ringlet/ideas/roomChecklists";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Field } from "../common/forms/Field";
 import { ListRow } from "../common/lists/ListRow";
 import { RowGroup } from "../common/lists/RowGroup";
 
 /** The essential tasks that a new room of `roomType` is created with. */
-export function ChecklistPreview({ roomType }: { roomType: RoomType }) {
+export const ChecklistPreview = memo(function ChecklistPreview({
+  roomType,
+}: {
+  roomType: RoomType;
+}) {
   const { t } = useTranslation("rooms");
 
   return (
@@ -23,4 +28,4 @@ export function ChecklistPreview({ roomType }: { roomType: RoomType }) {
       </RowGroup>
     </Field>
   );
-}
+});

@@ -32,7 +32,8 @@ export function TodayPage() {
   useResetOnDateChange(today);
   useFocusEffect(
     useCallback(() => {
-      return () => dispatch(itemsUnpinned());
+      // In a later task, so that removing the rows does not delay the screen that is opening.
+      return () => setTimeout(() => dispatch(itemsUnpinned()));
     }, [dispatch]),
   );
 

@@ -1,11 +1,12 @@
 import { HEAT_LEVELS, type HeatLevel, MIN_COUNTS_BY_LEVEL } from "@ringlet/domain/year/heatMap";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useHeatColors } from "../common/calendar/useHeatColors";
 import { AppText } from "../common/display/AppText";
 
-export function HeatLegend() {
+export const HeatLegend = memo(function HeatLegend() {
   const { t } = useTranslation("year");
   const { formatNumber } = useFormatters();
   const heatColors = useHeatColors();
@@ -34,4 +35,4 @@ export function HeatLegend() {
       </View>
     </View>
   );
-}
+});

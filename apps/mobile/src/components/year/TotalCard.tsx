@@ -1,5 +1,6 @@
 import type { Hue } from "@ringlet/domain/appearance/appearanceSchema";
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { View } from "react-native";
 import { AppText } from "../common/display/AppText";
 import { IconTile } from "../common/display/IconTile";
@@ -7,7 +8,7 @@ import { Card } from "../common/layout/Card";
 
 type TotalCardProps = { icon: LucideIcon; hue: Hue; value: string; label: string };
 
-export function TotalCard({ icon, hue, value, label }: TotalCardProps) {
+export const TotalCard = memo(function TotalCard({ icon, hue, value, label }: TotalCardProps) {
   return (
     <Card
       accessible
@@ -24,4 +25,4 @@ export function TotalCard({ icon, hue, value, label }: TotalCardProps) {
       </View>
     </Card>
   );
-}
+});

@@ -5,7 +5,7 @@ import {
   selectMonthSummary,
   selectYearMonthSummaries,
 } from "@ringlet/store/year/yearSelectors";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { shallowEqual } from "react-redux";
 import { useAppSelector, useToday } from "../../hooks/storeHooks";
 import { usePeriodCursor } from "../common/calendar/usePeriodCursor";
@@ -29,10 +29,14 @@ export function useYearPage() {
     selectedDate ? selectDayActivities(state, selectedDate) : undefined,
   );
 
-  function handleOpenMonth(nextMonth: MonthKey) {
-    cursor.moveTo(nextMonth < getMonthKey(today) ? `${nextMonth}-01` : null);
-    setUnit("month");
-  }
+  const { moveTo } = cursor;
+  const handleOpenMonth = useCallback(
+    (nextMonth: MonthKey) => {
+      moveTo(nextMonth < getMonthKey(today) ? `${nextMonth}-01` : null);
+      setUnit("month");
+    },
+    [moveTo, today],
+  );
 
   return {
     unit,

@@ -2,9 +2,9 @@ import type { DateRange, LocalDate } from "@ringlet/domain/dates/localDate";
 import { addPeriods, getPeriodRange } from "@ringlet/domain/dates/period";
 import { describeDateRange } from "@ringlet/i18n/describeDateRange";
 import { useState } from "react";
-import { AccessibilityInfo } from "react-native";
 import { useToday } from "../../../hooks/storeHooks";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { announceMessage } from "../display/useAnnouncement";
 
 export type PeriodCursor = ReturnType<typeof usePeriodCursor>;
 
@@ -28,7 +28,7 @@ export function usePeriodCursor(unit: "week" | "month" | "year", selectedDate?: 
     const nextRange = getPeriodRange(unit, addPeriods(unit, range.startDate, periodCount));
     const hasDefaultDate = nextRange.startDate <= defaultDate && defaultDate <= nextRange.endDate;
     setOverrideDate(hasDefaultDate ? null : nextRange.startDate);
-    AccessibilityInfo.announceForAccessibility(getLabel(nextRange));
+    announceMessage(getLabel(nextRange), { shouldInterrupt: true });
   }
 
   return {

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
 import { Field, type FieldProps } from "./Field";
@@ -19,7 +20,7 @@ export function TextField({ label, hint, error, multiline, ...inputProps }: Text
   );
 }
 
-export function FormTextField<Values extends FieldValues, Output>({
+function BaseFormTextField<Values extends FieldValues, Output>({
   control,
   name,
   ...fieldProps
@@ -36,3 +37,5 @@ export function FormTextField<Values extends FieldValues, Output>({
     />
   );
 }
+
+export const FormTextField = memo(BaseFormTextField) as typeof BaseFormTextField;
