@@ -1,10 +1,7 @@
-import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import type { CompletionLog } from "@ringlet/domain/completions/completionLog";
-import type { Completion } from "@ringlet/domain/completions/completionSchema";
-import { getMonthKey, type LocalDate } from "@ringlet/domain/dates/localDate";
+import { createSelector } from "@reduxjs/toolkit";
 import type { CompletableItem, Item } from "@ringlet/domain/items/itemSchema";
 import { getItemStatus, type ItemStatus } from "@ringlet/domain/items/itemStatus";
-import { type RecordMap, setOrRemoveEntry } from "@ringlet/domain/records/recordMap";
+import type { RecordMap } from "@ringlet/domain/records/recordMap";
 import { selectCompletions } from "../completions/completionSelectors";
 import type { RootState } from "../storeTypes";
 import { selectToday } from "../today/todaySlice";
@@ -31,41 +28,13 @@ export function selectCompletableItem(
   return item?.kind === "goal" ? undefined : item;
 }
 
-function hasSameMonths(left: CompletionLog, right: CompletionLog): boolean {
-  return Object.keys({ ...left, ...right }).every((month) => left[month] === right[month]);
-}
-
-/** The log without today's month. It keeps its reference while only that month changes. */
-const selectOtherMonths = createSelector(
-  [selectCompletions, selectToday],
-  (completions, today) => setOrRemoveEntry(completions, getMonthKey(today), null),
-  { memoizeOptions: { resultEqualityCheck: hasSameMonths } },
-);
-
-/** `monthEntries` are the Completions of `item` in the month of `today`. */
-const getMemoizedStatus = weakMapMemoize(
-  (
-    item: CompletableItem,
-    otherMonths: CompletionLog,
-    today: LocalDate,
-    monthEntries: Record<LocalDate, Completion> = {},
-  ) =>
-    getItemStatus(
-      item,
-      { ...otherMonths, [getMonthKey(today)]: { [item.id]: monthEntries } },
-      today,
-    ),
-);
-
-/** Today's status of every completable item, inactive ones included. A new count recomputes one. */
+/** Today's status of every completable item, inactive ones included. */
 export const selectItemStatuses = createSelector(
-  [selectItems, selectCompletions, selectOtherMonths, selectToday],
-  (items, completions, otherMonths, today) => {
-    const currentMonth = completions[getMonthKey(today)];
+  [selectItems, selectCompletions, selectToday],
+  (items, completions, today) => {
     const statuses: RecordMap<ItemStatus> = {};
     for (const item of Object.values(items)) {
-      if (item.kind === "goal") continue;
-      statuses[item.id] = getMemoizedStatus(item, otherMonths, today, currentMonth?.[item.id]);
+      if (item.kind !== "goal") statuses[item.id] = getItemStatus(item, completions, today);
     }
     return statuses;
   },
