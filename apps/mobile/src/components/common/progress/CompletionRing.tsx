@@ -1,5 +1,5 @@
 import type { Hue } from "@ringlet/domain/appearance/appearanceSchema";
-import { useState } from "react";
+import { startTransition, useOptimistic, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 import { useTheme } from "../../../theme/ThemeScope";
@@ -23,7 +23,7 @@ type CompletionRingProps = {
 export function CompletionRing({
   name,
   hue,
-  count,
+  count: storedCount,
   requiredCount,
   onPress,
   onUndo,
@@ -31,12 +31,18 @@ export function CompletionRing({
   const { t } = useTranslation();
   const { hues, ringStrokeWidth } = useTheme();
   const [wasPressed, setWasPressed] = useState(false);
+  const [count, setOptimisticCount] = useOptimistic(storedCount);
   const isFull = count >= requiredCount;
   const isCounter = requiredCount > 1;
 
+  // The ring fills first. `onPress` runs in the next task, so the store does not delay that frame.
   function handlePress() {
     setWasPressed(true);
-    onPress();
+    startTransition(async () => {
+      if (!isFull) setOptimisticCount(count + 1);
+      await new Promise((resolve) => setTimeout(resolve));
+      onPress();
+    });
   }
 
   return (

@@ -3,6 +3,7 @@ import Check from "lucide-react-native/icons/check";
 import Animated, { css, useReducedMotion } from "react-native-reanimated";
 import { useTheme } from "../../../theme/ThemeScope";
 import { Icon } from "../display/Icon";
+import { DeferredContent } from "../layout/DeferredContent";
 
 const ANIMATIONS = css.create({
   playful: {
@@ -23,6 +24,8 @@ type DoneMarkProps = { hue: Hue; size: number; isAnimated: boolean; isDone?: boo
 export function DoneMark({ hue, size, isAnimated, isDone = true }: DoneMarkProps) {
   const { colors, hues, look } = useTheme();
   const isMotionReduced = useReducedMotion();
+  // The check has the colour of the empty circle, so it can stay mounted and a tap creates no view.
+  const check = <Icon icon={Check} tone="surface" size={0.58 * size} strokeWidth={2.75} />;
 
   return (
     <Animated.View
@@ -35,12 +38,12 @@ export function DoneMark({ hue, size, isAnimated, isDone = true }: DoneMarkProps
           borderRadius: size / 2,
           borderWidth: 2,
           borderColor: isDone ? hues[hue].solid : colors.outline,
-          backgroundColor: isDone ? hues[hue].solid : "transparent",
+          backgroundColor: isDone ? hues[hue].solid : colors.surface,
         },
         isDone && isAnimated && !isMotionReduced && ANIMATIONS[look],
       ]}
     >
-      {isDone && <Icon icon={Check} tone="surface" size={0.58 * size} strokeWidth={2.75} />}
+      <DeferredContent fallback={isDone && check}>{check}</DeferredContent>
     </Animated.View>
   );
 }
