@@ -14,6 +14,8 @@ import { StackHeader } from "../common/layout/StackHeader";
 import { GroupedList } from "../common/lists/GroupedList";
 import { useCollapsibleSection } from "../common/lists/useCollapsibleSection";
 
+const MAX_EXPANDED_GOAL_COUNT = 5;
+
 export function GoalsPage({ navigation }: PageProps<"Goals">) {
   const { t } = useTranslation("goals");
   const activeIds = useAppSelector((state) => selectGoalIds(state, "active"));
@@ -24,14 +26,17 @@ export function GoalsPage({ navigation }: PageProps<"Goals">) {
     t("archivedSection", { count: archivedIds.length }),
     archivedIds,
   );
-  const sections = [
-    { key: "active", heading: <SectionHeading title={t("list.active")} />, data: activeIds },
-    {
-      key: "reached",
-      heading: <SectionHeading title={t("list.reached", { count: reachedIds.length })} />,
-      data: reachedIds,
-    },
-  ].filter(({ data }) => data.length > 0);
+  const reachedSections = useCollapsibleSection(
+    "reached",
+    t("list.reached", { count: reachedIds.length }),
+    reachedIds,
+    { isInitiallyExpanded: reachedIds.length <= MAX_EXPANDED_GOAL_COUNT },
+  );
+  const activeSection = {
+    key: "active",
+    heading: activeIds.length > 0 && <SectionHeading title={t("list.active")} />,
+    data: activeIds,
+  };
   const emptyKey = reachedIds.length + archivedIds.length > 0 ? "noneActive" : "empty";
   const openIdeas = () => navigation.navigate("IdeaPicker", { kind: "goal" });
 
@@ -56,7 +61,7 @@ export function GoalsPage({ navigation }: PageProps<"Goals">) {
             </EmptyState>
           )
         }
-        sections={[...sections, ...archivedSections]}
+        sections={[activeSection, ...reachedSections, ...archivedSections]}
         getRowKey={(goalId) => goalId}
         renderRow={(goalId) => <GoalRow goalId={goalId} />}
       />
