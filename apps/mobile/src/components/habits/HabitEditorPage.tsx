@@ -5,6 +5,7 @@ import { EditorScreen } from "../common/forms/EditorScreen";
 import { FormTextField } from "../common/forms/TextField";
 import { describeDraftLevel } from "../common/ideas/describeIdea";
 import { IdeasButton } from "../common/ideas/IdeasButton";
+import { DeferredContent } from "../common/layout/DeferredContent";
 import { HabitReminderField } from "./HabitReminderField";
 import { ScheduleFields } from "./ScheduleFields";
 import { useHabitEditorPage } from "./useHabitEditorPage";
@@ -30,13 +31,15 @@ export function HabitEditorPage({ navigation, route }: PageProps<"HabitEditor">)
       />
       <FormAppearanceField control={form.control} />
       <ScheduleFields form={form} />
-      <HabitReminderField control={form.control} />
-      <FormTextField
-        control={form.control}
-        name="cue"
-        label={t("editor.cue")}
-        placeholder={t("editor.cuePlaceholder")}
-      />
+      <DeferredContent>
+        <HabitReminderField control={form.control} />
+        <FormTextField
+          control={form.control}
+          name="cue"
+          label={t("editor.cue")}
+          placeholder={t("editor.cuePlaceholder")}
+        />
+      </DeferredContent>
     </EditorScreen>
   );
 }

@@ -39,7 +39,7 @@ export const SearchResults = memo(function SearchResults({
           )}
         </>
       }
-      initialCellCount={10}
+      initialCellCount={7}
       sections={[{ key: "results", data: results }]}
       getRowKey={(result) => result.id}
       renderRow={(result) => <SearchResultRow result={result} />}

@@ -1,7 +1,7 @@
 import { DAY_MS, type LocalDate } from "@ringlet/domain/dates/localDate";
 import { WIN_PROMPTS } from "@ringlet/ideas/winPrompts";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useToday } from "../../hooks/storeHooks";
@@ -18,7 +18,9 @@ function listDailyPrompts(date: LocalDate) {
   return [...WIN_PROMPTS, ...WIN_PROMPTS].slice(startIndex, startIndex + PROMPTS_PER_DAY);
 }
 
-export function PromptChips({ onSelect }: { onSelect(prompt: string): void }) {
+type PromptChipsProps = { onSelect(prompt: string): void };
+
+export const PromptChips = memo(function PromptChips({ onSelect }: PromptChipsProps) {
   const { t } = useTranslation("wins");
   const chips = listDailyPrompts(useToday()).map(({ id, name }) => (
     <ChoiceChip
@@ -45,7 +47,7 @@ export function PromptChips({ onSelect }: { onSelect(prompt: string): void }) {
       </ScrollView>
     </View>
   );
-}
+});
 
 function ChipRow({ chips }: { chips: ReactNode[] }) {
   return (

@@ -1,3 +1,4 @@
+import type { Win } from "@ringlet/domain/wins/winSchema";
 import { selectWinMonths } from "@ringlet/store/wins/winSelectors";
 import { useTranslation } from "react-i18next";
 import { useToday } from "../../hooks/storeHooks";
@@ -16,6 +17,8 @@ import { WinTextField } from "./WinTextField";
 /** The list does not follow the caret, so longer text scrolls inside the field, above the keyboard. */
 const MAX_FIELD_HEIGHT = 136;
 
+const renderWinRow = (win: Win) => <WinRow win={win} />;
+
 export function WinsPage() {
   const { t } = useTranslation("wins");
   const today = useToday();
@@ -27,7 +30,7 @@ export function WinsPage() {
       footer={<Button label={t("add")} onPress={handleAdd} />}
     >
       <MonthlyList
-        initialCellCount={7}
+        initialCellCount={6}
         header={
           <>
             <WinTextField control={control} maxHeight={MAX_FIELD_HEIGHT} />
@@ -48,7 +51,7 @@ export function WinsPage() {
         }
         selectMonths={selectWinMonths}
         describeTotal={(wins) => t("total", { count: wins.length })}
-        renderRow={(win) => <WinRow win={win} />}
+        renderRow={renderWinRow}
         emptyState={<EmptyState title={t("empty.title")} message={t("empty.message")} />}
       />
     </Screen>

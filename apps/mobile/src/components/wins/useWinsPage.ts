@@ -1,6 +1,6 @@
 import { appendPrompt, type WinDraft } from "@ringlet/domain/wins/winDraft";
 import { saveWin } from "@ringlet/store/wins/winThunks";
-import { useEffect } from "react";
+import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useAppDispatch } from "../../hooks/storeHooks";
@@ -37,10 +37,13 @@ export function useWinsPage() {
     allowNextSave();
   }, [isSubmitSuccessful, reset, allowNextSave]);
 
-  function handleSelectPrompt(prompt: string) {
-    const text = appendPrompt(getValues("text"), prompt);
-    setValue("text", text, { shouldDirty: true, shouldValidate: true });
-  }
+  const handleSelectPrompt = useCallback(
+    (prompt: string) => {
+      const text = appendPrompt(getValues("text"), prompt);
+      setValue("text", text, { shouldDirty: true, shouldValidate: true });
+    },
+    [getValues, setValue],
+  );
 
   return { control, hasDraft: isDirty, handleAdd: handleSave, handleSelectPrompt };
 }

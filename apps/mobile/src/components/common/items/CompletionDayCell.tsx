@@ -2,11 +2,15 @@ import type { Hue } from "@ringlet/domain/appearance/appearanceSchema";
 import { getDoneCount } from "@ringlet/domain/completions/completionLog";
 import type { Completion } from "@ringlet/domain/completions/completionSchema";
 import { getDayOfMonth, type LocalDate } from "@ringlet/domain/dates/localDate";
-import { useTranslation } from "react-i18next";
+import { i18n } from "@ringlet/i18n/i18n";
 import { Pressable, View } from "react-native";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useTheme } from "../../../theme/ThemeScope";
 import { AppText } from "../display/AppText";
+
+// Shared by the cells of a month, because each `useTranslation` call copies the i18n instance.
+const t = i18n.getFixedT(null, "items");
+const PAST_DAY_ACTIONS = [{ name: "markMissed", label: t("history.markMissed") }];
 
 type CompletionDayCellProps = {
   date: LocalDate;
@@ -34,11 +38,11 @@ export function CompletionDayCell({
   onPress,
   onMarkMissed,
 }: CompletionDayCellProps) {
-  const { t } = useTranslation("items");
   const { formatDate, formatNumber } = useFormatters();
   const { colors, hues } = useTheme();
   const state = getCellState(completion, requiredCount);
   const count = getDoneCount(completion);
+  const dateLabel = formatDate(date, "weekdayDayMonth");
   const isPast = date < today;
   const fillColors = {
     done: hues[hue].solid,
@@ -51,14 +55,14 @@ export function CompletionDayCell({
   return (
     <Pressable
       role="checkbox"
-      aria-label={t(`history.cell.${state}`, {
-        date: formatDate(date, "weekdayDayMonth"),
-        count,
-        total: requiredCount,
-      })}
+      aria-label={
+        state === "missed" || state === "partial"
+          ? t(`history.cell.${state}`, { date: dateLabel, count, total: requiredCount })
+          : dateLabel
+      }
       aria-checked={state === "partial" ? "mixed" : state === "done"}
       disabled={date > today}
-      accessibilityActions={isPast ? [{ name: "markMissed", label: t("history.markMissed") }] : []}
+      accessibilityActions={isPast ? PAST_DAY_ACTIONS : []}
       onAccessibilityAction={onMarkMissed}
       onPress={onPress}
       onLongPress={isPast ? onMarkMissed : undefined}
