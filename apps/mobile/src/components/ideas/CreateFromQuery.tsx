@@ -3,6 +3,7 @@ import { createNameFromQuery } from "@ringlet/ideas/createNameFromQuery";
 import type { Idea } from "@ringlet/ideas/ideaSchema";
 import { useTranslation } from "react-i18next";
 import { SECTION_APPEARANCE } from "../../theme/sectionAppearance";
+import { Button } from "../common/controls/Button";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { ListRow } from "../common/lists/ListRow";
 import { RowGroup } from "../common/lists/RowGroup";
@@ -35,6 +36,12 @@ export function CreateFromQuery({ query, preferredKind }: CreateFromQueryProps) 
           />
         ))}
       </RowGroup>
+      {/* `isCrisisQuery` misses indirect wording, so Support is reachable from every search. */}
+      <Button
+        variant="plain"
+        label={t("search.findSupport")}
+        onPress={() => navigation.navigate("Support")}
+      />
     </>
   );
 }

@@ -123,6 +123,14 @@ describe("search", () => {
       expect(screen.queryByText(/^Create/)).toBeNull();
     },
   );
+
+  test("ordinary results link to Support", async () => {
+    await openSearch("sleep");
+
+    await pressButton("Need someone to talk to?");
+
+    expect(getHeading("Support")).toBeOnTheScreen();
+  });
 });
 
 describe("adding", () => {
