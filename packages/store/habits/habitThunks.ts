@@ -53,6 +53,9 @@ export function moveHabit(fromIndex: number, toIndex: number): AppThunk {
     const habits = [...selectActiveHabits(getState()), ...selectArchivedHabits(getState())];
     const movedHabits = habits.splice(fromIndex, 1);
     habits.splice(toIndex, 0, ...movedHabits);
-    dispatch(saveItems(habits.map((habit, order) => ({ ...habit, order }))));
+    const changedHabits = habits.flatMap((habit, order) =>
+      habit.order === order ? [] : [{ ...habit, order }],
+    );
+    dispatch(saveItems(changedHabits));
   };
 }

@@ -1,5 +1,7 @@
+import type { Habit } from "@ringlet/domain/habits/habitSchema";
 import { selectActiveHabits } from "@ringlet/store/habits/habitSelectors";
 import { moveHabit } from "@ringlet/store/habits/habitThunks";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
 import type { PageProps } from "../../navigation/routes";
@@ -12,10 +14,18 @@ import { StackHeader } from "../common/layout/StackHeader";
 import { RowContent } from "../common/lists/ListRow";
 import { SortableList } from "../common/lists/SortableList";
 
+function renderHabit({ icon, hue, name }: Habit) {
+  return <RowContent icon={ITEM_ICONS[icon]} hue={hue} title={name} />;
+}
+
 export function HabitOrderPage({ navigation }: PageProps<"HabitOrder">) {
   const { t } = useTranslation("habits");
   const dispatch = useAppDispatch();
   const habits = useAppSelector(selectActiveHabits);
+  const handleMove = useCallback(
+    (fromIndex: number, toIndex: number) => dispatch(moveHabit(fromIndex, toIndex)),
+    [dispatch],
+  );
 
   return (
     <Screen
@@ -31,10 +41,8 @@ export function HabitOrderPage({ navigation }: PageProps<"HabitOrder">) {
           initialRowCount={9}
           getRowKey={(habit) => habit.id}
           getRowName={(habit) => habit.name}
-          renderRow={(habit) => (
-            <RowContent icon={ITEM_ICONS[habit.icon]} hue={habit.hue} title={habit.name} />
-          )}
-          onMove={(fromIndex, toIndex) => dispatch(moveHabit(fromIndex, toIndex))}
+          renderRow={renderHabit}
+          onMove={handleMove}
         />
       </EditorContent>
     </Screen>

@@ -15,7 +15,7 @@ test("without data, Home shows an empty state with an Add button", async () => {
   expect(screen.getByRole("button", { name: "Add" })).toBeOnTheScreen();
 });
 
-test("the Habits card follows a count made on Today", async () => {
+test("the Habits card updates after a completion on Today", async () => {
   await renderApp({ data: { items: [buildHabit()] } });
   await openRootTab("Home");
   expect(screen.getByRole("button", { name: "Habits, 1 left today" })).toBeOnTheScreen();
@@ -40,7 +40,7 @@ test("only the dismissed tip is gone after a restart", async () => {
   expect(countTips()).toBe(initialTipCount - 1);
 });
 
-describe("the look picker behind Settings", () => {
+describe("the look picker in Settings", () => {
   test("applies the look at once", async () => {
     await renderApp();
     await openSettings();

@@ -31,8 +31,8 @@ export function SortableList<Row>({
 }: SortableListProps<Row>) {
   const scrollRef = use(ScrollRefContext);
 
-  function moveRow(fromIndex: number, toIndex: number) {
-    if (toIndex !== fromIndex && toIndex >= 0 && toIndex < rows.length) onMove(fromIndex, toIndex);
+  function handleDragEnd({ fromIndex, toIndex }: { fromIndex: number; toIndex: number }) {
+    if (toIndex !== fromIndex) onMove(fromIndex, toIndex);
   }
 
   function renderSortableRow(row: Row, index: number, { isDraggable }: { isDraggable: boolean }) {
@@ -40,12 +40,13 @@ export function SortableList<Row>({
       <SortableRow
         key={getRowKey(row)}
         name={getRowName(row, index)}
-        isFirst={index === 0}
+        row={row}
+        index={index}
+        rowCount={rows.length}
         isDraggable={isDraggable}
-        onMoveBy={(offset) => moveRow(index, index + offset)}
-      >
-        {renderRow(row, index)}
-      </SortableRow>
+        renderRow={renderRow}
+        onMove={onMove}
+      />
     );
   }
 
@@ -66,7 +67,7 @@ export function SortableList<Row>({
         itemEntering={null}
         itemExiting={null}
         scrollableRef={scrollRef}
-        onDragEnd={({ fromIndex, toIndex }) => moveRow(fromIndex, toIndex)}
+        onDragEnd={handleDragEnd}
         renderItem={({ item, index }) => renderSortableRow(item, index, { isDraggable: true })}
       />
     </DeferredContent>

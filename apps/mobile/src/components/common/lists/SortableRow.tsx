@@ -1,6 +1,6 @@
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Equal from "lucide-react-native/icons/equal";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Sortable from "react-native-sortables";
@@ -8,17 +8,33 @@ import { IconButton } from "../controls/IconButton";
 import { Icon } from "../display/Icon";
 import { Card } from "../layout/Card";
 
-type SortableRowProps = {
+type SortableRowProps<Row> = {
+  row: Row;
+  index: number;
+  rowCount: number;
   name: string;
-  isFirst: boolean;
   /** Requires an enclosing `Sortable.Grid`. */
   isDraggable: boolean;
-  onMoveBy(offset: number): void;
-  children: ReactNode;
+  renderRow(row: Row, index: number): ReactNode;
+  onMove(fromIndex: number, toIndex: number): void;
 };
 
-export function SortableRow({ name, isFirst, isDraggable, onMoveBy, children }: SortableRowProps) {
+function BaseSortableRow<Row>({
+  row,
+  index,
+  rowCount,
+  name,
+  isDraggable,
+  renderRow,
+  onMove,
+}: SortableRowProps<Row>) {
   const { t } = useTranslation();
+
+  function moveRow(offset: number) {
+    const toIndex = index + offset;
+    if (toIndex >= 0 && toIndex < rowCount) onMove(index, toIndex);
+  }
+
   const handle = (
     <View
       accessible
@@ -29,7 +45,7 @@ export function SortableRow({ name, isFirst, isDraggable, onMoveBy, children }: 
         { name: "moveDown", label: t("sortable.moveDown") },
       ]}
       onAccessibilityAction={({ nativeEvent }) =>
-        onMoveBy(nativeEvent.actionName === "moveUp" ? -1 : 1)
+        moveRow(nativeEvent.actionName === "moveUp" ? -1 : 1)
       }
       className="h-14 w-12 items-center justify-center"
     >
@@ -40,14 +56,17 @@ export function SortableRow({ name, isFirst, isDraggable, onMoveBy, children }: 
   return (
     <Card className="flex-row items-center pr-1">
       {isDraggable ? <Sortable.Handle>{handle}</Sortable.Handle> : handle}
-      <View className="flex-1 flex-row items-center gap-3">{children}</View>
+      <View className="flex-1 flex-row items-center gap-3">{renderRow(row, index)}</View>
       <IconButton
         variant="plain"
         icon={ArrowUp}
         label={t("sortable.moveUpLabel", { name })}
-        isDisabled={isFirst}
-        onPress={() => onMoveBy(-1)}
+        isDisabled={index === 0}
+        onPress={() => moveRow(-1)}
       />
     </Card>
   );
 }
+
+/** Memoized, so that a move re-renders only the rows whose index changed. */
+export const SortableRow = memo(BaseSortableRow) as typeof BaseSortableRow;
