@@ -165,12 +165,31 @@ describe("after times per day rises from 2 to 3", () => {
   });
 
   test.each([
-    [11, "1/2"],
+    [11, "1/3"],
     [14, "2/3"],
   ])("the stepper of %i October shows %s", async (day, expectedText) => {
     await fireEventAsync(getDayCell(day), "press");
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe("after times per day falls from 2 to 1", () => {
+  beforeEach(async () => {
+    await openDetail({ perDay: 2, counts: { "2027-10-11": 1 } });
+    await pressButton("Edit");
+    await pressButton("Decrease Times per day");
+    await pressButton("Save");
+  });
+
+  test("a day that meets the new count is complete", () => {
+    expect(getDayCell(11)).toBeChecked();
+  });
+
+  test("a press on an earlier day adds 1 to the period", async () => {
+    await fireEventAsync(getDayCell(12), "press");
+
+    expect(screen.getByText(/^2 of \d+$/)).toBeOnTheScreen();
   });
 });
 

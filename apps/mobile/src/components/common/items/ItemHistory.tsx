@@ -5,7 +5,7 @@ import {
   listDoneDates,
 } from "@ringlet/domain/completions/completionLog";
 import { addDays, getMonthKey } from "@ringlet/domain/dates/localDate";
-import type { CompletableItem } from "@ringlet/domain/items/itemSchema";
+import { type CompletableItem, getRequiredCount } from "@ringlet/domain/items/itemSchema";
 import {
   selectCompletions,
   selectDoneDateCount,
@@ -38,7 +38,6 @@ export function ItemHistory({ item, hue }: { item: CompletableItem; hue: Hue }) 
     sheetDate,
     closeSheet,
     getRequiredCountOn,
-    getMaxCountOn,
     handlePressDate,
     handleCompleteDate,
     handleMarkMissed,
@@ -99,7 +98,7 @@ export function ItemHistory({ item, hue }: { item: CompletableItem; hue: Hue }) 
           hue={hue}
           date={sheetDate}
           count={getCompletionCount(completions, item.id, sheetDate)}
-          total={getMaxCountOn(sheetDate)}
+          total={getRequiredCount(item)}
           onComplete={() => handleCompleteDate(sheetDate)}
           onMarkMissed={sheetDate < today ? () => handleMarkMissed(sheetDate) : undefined}
           onClose={closeSheet}

@@ -30,12 +30,7 @@ export function useItemHistory(item: CompletableItem, completions: CompletionLog
 
   /** Returns the count from which the grid shows `date` as complete. */
   function getRequiredCountOn(date: LocalDate): number {
-    return item.kind === "habit" ? getPerDayOn(item, date) : 1;
-  }
-
-  /** Today accepts counts up to the current `perDay`, even if it was complete before that rose. */
-  function getMaxCountOn(date: LocalDate): number {
-    return date === today ? getRequiredCount(item) : getRequiredCountOn(date);
+    return item.kind === "habit" ? Math.min(getPerDayOn(item, date), item.perDay) : 1;
   }
 
   /** The action restores the Completion that `date` had in this render. */
@@ -67,13 +62,13 @@ export function useItemHistory(item: CompletableItem, completions: CompletionLog
 
   function handleCompleteDate(date: LocalDate) {
     setSheetDate(null);
-    dispatch(setCompletionCount(item.id, date, getMaxCountOn(date)));
+    dispatch(setCompletionCount(item.id, date, getRequiredCount(item)));
     playHaptic();
   }
 
   function handlePressDate(date: LocalDate) {
     showSnackbar(null);
-    if (getMaxCountOn(date) > 1) {
+    if (getRequiredCount(item) > 1) {
       setSheetDate(date);
     } else if (getCompletionCount(completions, item.id, date) > 0) {
       clearDate(date);
@@ -86,7 +81,6 @@ export function useItemHistory(item: CompletableItem, completions: CompletionLog
     sheetDate,
     closeSheet: () => setSheetDate(null),
     getRequiredCountOn,
-    getMaxCountOn,
     handlePressDate,
     handleCompleteDate,
     handleMarkMissed,
