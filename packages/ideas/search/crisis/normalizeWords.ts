@@ -10,6 +10,7 @@ export const IGNORED_WORDS = new Set(
 );
 
 const VARIANTS_BY_WORD = {
+  altogether: ["at all"],
   anymore: ["any more", "any longer"],
   cant: ["cannot", "can not"],
   dont: ["do not", "doesnt", "does not", "no longer", "dnt"],

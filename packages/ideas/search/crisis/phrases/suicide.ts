@@ -41,7 +41,7 @@ export const SUICIDE_PHRASES = [
   "dont want|deserve to exist",
   `dont want|deserve to live ${END}|at`,
   `dont want|deserve to be|wake|go|carry here|around|up|on ${END}`,
-  "dont|cant & be|go here|on at all",
+  "dont|cant & be|go here|on altogether",
   `cant go|carry|keep on|living ${END}`,
   "cant do|take|handle|bear this|it anymore",
   `no|whats reason|point|will live|living|life ${END}`,
