@@ -141,9 +141,22 @@ describe.each([
 
     await app.restartApp(DAY_MS);
     await openSection("Check-in");
+    await pressButton("Keep editing");
 
     expect(screen.getByRole("heading", { name: "How was yesterday?" })).toBeOnTheScreen();
     expect(getNoteInput()).toHaveDisplayValue(note);
+  });
+
+  test("discarding the draft of an earlier day opens today", async () => {
+    const app = await openCheckIn(options);
+    await enterText("Note", note);
+    await advanceTime(50);
+    await app.restartApp(DAY_MS);
+    await openSection("Check-in");
+
+    await pressButton("Discard");
+
+    expect(screen.getByRole("heading", { name: "How was today?" })).toBeOnTheScreen();
   });
 
   test("leaving with Discard removes the stored draft", async () => {

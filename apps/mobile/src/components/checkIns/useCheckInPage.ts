@@ -4,6 +4,7 @@ import { selectCheckInOnDate } from "@ringlet/store/checkIns/checkInSelectors";
 import { deleteCheckIn, saveCheckIn } from "@ringlet/store/checkIns/checkInThunks";
 import { selectNoteDraft } from "@ringlet/store/checkIns/noteDraftSelectors";
 import { updateNoteDraft } from "@ringlet/store/checkIns/noteDraftThunks";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useAppDispatch, useAppSelector, useToday } from "../../hooks/storeHooks";
@@ -23,8 +24,15 @@ export function useCheckInPage({ navigation, route }: PageProps<"CheckIn">) {
   const closeDraft = useCloseNoteDraft();
   // An open draft keeps its date, so text that is typed across midnight stays in one check-in.
   const draftDate = useAppSelector((state) => selectNoteDraft(state)?.date);
-  const date = draftDate ?? route.params?.date ?? today;
+  const requestedDate = route.params?.date ?? today;
+  const date = draftDate ?? requestedDate;
   const checkIn = useAppSelector((state) => selectCheckInOnDate(state, date));
+
+  // Without the question, a mood meant for `requestedDate` would be saved on the draft's date.
+  const confirmRestoredDraft = useEffectEvent(() => {
+    if (date !== requestedDate) closeDraft();
+  });
+  useEffect(() => confirmRestoredDraft(), []);
 
   async function handleSelectDate(nextDate: LocalDate) {
     if (nextDate === date || !(await closeDraft())) return;
