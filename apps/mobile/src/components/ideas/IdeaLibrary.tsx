@@ -1,6 +1,7 @@
 import type { Idea } from "@ringlet/ideas/ideaSchema";
 import { isCrisisQuery } from "@ringlet/ideas/search/isCrisisQuery";
 import { useCallback, useDeferredValue, useState } from "react";
+import { Keyboard, View } from "react-native";
 import { CrisisSupport } from "./CrisisSupport";
 import { IdeaBrowser, type IdeaFilter } from "./IdeaBrowser";
 import { SearchField } from "./SearchField";
@@ -25,7 +26,10 @@ export function IdeaLibrary({ preferredKind }: { preferredKind?: Idea["kind"] })
   return (
     <>
       <SearchField value={searchText} onChange={setSearchText} />
-      {renderContent()}
+      {/* A list that fits the screen cannot be dragged, so any touch closes the keyboard. */}
+      <View className="flex-1" onTouchStart={Keyboard.dismiss}>
+        {renderContent()}
+      </View>
     </>
   );
 }

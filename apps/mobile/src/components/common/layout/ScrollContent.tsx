@@ -5,11 +5,7 @@ import { SPACED_CONTENT_STYLE } from "./contentPadding";
 /** The scrolling body of a `Screen`. A body that has inputs is an `EditorContent`. */
 export function ScrollContent({ children }: { children: ReactNode }) {
   return (
-    <ScrollView
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={SPACED_CONTENT_STYLE}
-    >
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={SPACED_CONTENT_STYLE}>
       {children}
     </ScrollView>
   );
