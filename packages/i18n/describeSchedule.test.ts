@@ -12,12 +12,13 @@ test.each([
   ["Every Mon", { target: 1, weekdays: 0b000_0001 }],
   ["Every Mon, Wed and Fri", { target: 3, weekdays: 0b001_0101 }],
   ["3 times a week, on weekdays", { target: 3, weekdays: 0b001_1111 }],
-  ["1 day a week, 2 times a day", { target: 2, perDay: 2 }],
+  ["Twice a week", { target: 2 }],
+  ["1 day a week, twice a day", { target: 2, perDay: 2 }],
   ["10 times a week, up to 3 a day", { target: 10, perDay: 3 }],
   ["10 times a week", { target: 10 }],
   ["Once a month, on Sat or Sun", { period: "month", target: 1, weekdays: WEEKEND_MASK }],
   ["40 times a month", { period: "month", target: 40 }],
-  ["40 days a quarter, 2 times a day", { period: "quarter", target: 80, perDay: 2 }],
+  ["40 days a quarter, twice a day", { period: "quarter", target: 80, perDay: 2 }],
 ] as const)("a schedule reads as %s", (expected, schedule) => {
   const formatters = getFormatters({ languageTag: "en-GB", uses24HourClock: null });
 

@@ -31,18 +31,25 @@ export function describeSchedule(schedule: HabitSchedule, formatters: Formatters
   if (period === "week" && dayCount === weekdayNames.length) {
     clauses.push(describeRequiredWeekdays(weekdays, weekdayNames));
   } else {
-    // "3 times a week, 2 times a day" would be ambiguous, so it is "3 days a week, 2 times a day".
+    // "3 times a week, twice a day" would be ambiguous, so it is "3 days a week, twice a day".
     const isCountedInDays = isWholeDays && perDay > 1;
     clauses.push(
       isCountedInDays
         ? t(`schedule.days.${period}`, { count: dayCount })
-        : t(`schedule.times.${period}`, { count: target }),
+        : t(`schedule.times.${period}`, getCountOptions(target)),
     );
     if (weekdays !== EVERY_DAY_MASK) clauses.push(describeAllowedWeekdays(weekdays, weekdayNames));
   }
   if (perDay > 1)
-    clauses.push(t(isWholeDays ? "schedule.perDay" : "schedule.maxPerDay", { count: perDay }));
+    clauses.push(
+      t(isWholeDays ? "schedule.perDay" : "schedule.maxPerDay", getCountOptions(perDay)),
+    );
   return clauses.join(", ");
+}
+
+/** English has no plural category for 2, so "twice" is an i18next context. */
+function getCountOptions(count: number) {
+  return { count, context: count === 2 ? "twice" : undefined } as const;
 }
 
 function describeRequiredWeekdays(weekdays: number, names: string[]): string {

@@ -27,8 +27,8 @@ const EXPECTED_SHARED_TEXT = `My 2027 in Ringlet
 2 wins
 2 goals reached
 2 milestones
-2 steps forward
-4 things kept up
+2 tracker updates
+4 chores and catch-ups
 2 check-ins`;
 
 async function openYear(options: LaunchOptions = { data }) {
@@ -68,6 +68,13 @@ describe("Share", () => {
 
     expect(screen.getByRole("alert")).toHaveTextContent(/couldn’t open sharing/);
   });
+});
+
+test("a section without records has no total", async () => {
+  await openYear({ data: { ...data, wins: {} } });
+
+  expect(screen.getByLabelText("4 habit ticks")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("0 wins")).toBeNull();
 });
 
 test("a press on a month opens it with its own totals", async () => {

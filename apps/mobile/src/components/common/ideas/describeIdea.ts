@@ -58,7 +58,7 @@ export function describeHabitLevel(level: HabitLevel, formatters: Formatters): s
   );
 }
 
-/** "Starts as “Read two pages” · 3 days a week". A goal creates the habit without its editor. */
+/** "Starts as “Read two pages” · 3 times a week". A goal creates the habit without its editor. */
 export function describeSupportingHabit({ easy }: HabitIdea, formatters: Formatters): string {
   return joinDetails(t("habit.easyName", { name: easy.name }), describeSchedule(easy, formatters));
 }
