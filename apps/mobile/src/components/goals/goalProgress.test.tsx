@@ -198,3 +198,17 @@ describe("a goal without milestones that is completed on Today", () => {
     expect(screen.getByRole("button", { name: "Done today (1)" })).toBeCollapsed();
   });
 });
+
+test.each([
+  [5, true],
+  [6, false],
+])("with %i reached goals, their section has expanded: %s", async (goalCount, expanded) => {
+  const items = Array.from({ length: goalCount }, (_, index) =>
+    buildGoal({ id: `goal-${index}`, doneAt: EARLIER_DATE_TIME }),
+  );
+  await renderApp({ data: { items } });
+
+  await openSection("Goals");
+
+  expect(screen.getByRole("button", { name: /^Reached/, expanded })).toBeOnTheScreen();
+});
