@@ -144,7 +144,7 @@ const config: ExpoConfig = {
   name: "Ringlet",
   slug: "ringlet",
   scheme: "ringlet",
-  version: "1.0.0",
+  version: "1.0.1",
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",

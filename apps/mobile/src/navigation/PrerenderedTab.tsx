@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { Activity, type ReactNode, useEffect, useState } from "react";
 
-/** Leaves the first moments after a launch to the tab that is shown. */
+/** The delay between mounting and the first render of an unfocused tab. */
 export const PRERENDER_DELAY_MS = 250;
 
 /**
