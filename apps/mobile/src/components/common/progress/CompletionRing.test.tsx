@@ -22,32 +22,35 @@ function renderRing(requiredCount: number) {
 
 const pressRing = () => act(async () => fireEvent.press(screen.getByRole("checkbox")));
 
-afterEach(flushPendingWork);
+describe("CompletionRing", () => {
+  // React keeps every optimistic value until all pending transitions have ended.
+  afterEach(flushPendingWork);
 
-test("a press fills the ring before onPress runs", async () => {
-  const onPress = renderRing(1);
+  test("a press fills the ring before onPress runs", async () => {
+    const onPress = renderRing(1);
 
-  await pressRing();
+    await pressRing();
 
-  expect(screen.getByRole("checkbox")).toBeChecked();
-  expect(onPress).not.toHaveBeenCalled();
-});
+    expect(screen.getByRole("checkbox")).toBeChecked();
+    expect(onPress).not.toHaveBeenCalled();
+  });
 
-test("the ring empties again when onPress leaves count unchanged", async () => {
-  renderRing(1);
+  test("the ring empties again when onPress leaves count unchanged", async () => {
+    renderRing(1);
 
-  await pressRing();
-  await flushPendingWork();
+    await pressRing();
+    await flushPendingWork();
 
-  expect(screen.getByRole("checkbox")).not.toBeChecked();
-});
+    expect(screen.getByRole("checkbox")).not.toBeChecked();
+  });
 
-test("two presses in one task each call onPress", async () => {
-  const onPress = renderRing(8);
+  test("two presses in one task each call onPress", async () => {
+    const onPress = renderRing(8);
 
-  await pressRing();
-  await pressRing();
-  await flushPendingWork();
+    await pressRing();
+    await pressRing();
+    await flushPendingWork();
 
-  expect(onPress).toHaveBeenCalledTimes(2);
+    expect(onPress).toHaveBeenCalledTimes(2);
+  });
 });
