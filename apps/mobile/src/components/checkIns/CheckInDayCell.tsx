@@ -1,7 +1,7 @@
 import type { Mood } from "@ringlet/domain/checkIns/checkInSchema";
 import { getDayOfMonth, type LocalDate } from "@ringlet/domain/dates/localDate";
+import { i18n } from "@ringlet/i18n/i18n";
 import Plus from "lucide-react-native/icons/plus";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useToday } from "../../hooks/storeHooks";
 import { useFormatters } from "../../hooks/useFormatters";
@@ -9,6 +9,8 @@ import { SelectableDay } from "../common/calendar/SelectableDay";
 import { AppText } from "../common/display/AppText";
 import { Icon } from "../common/display/Icon";
 import { MoodFace } from "../common/display/MoodFace";
+
+const t = i18n.getFixedT(null, "checkIns");
 
 type CheckInDayCellProps = {
   date: LocalDate;
@@ -18,7 +20,6 @@ type CheckInDayCellProps = {
 };
 
 export function CheckInDayCell({ date, mood, isSelected, onPress }: CheckInDayCellProps) {
-  const { t } = useTranslation("checkIns");
   const { formatDate, formatNumber } = useFormatters();
   const today = useToday();
   // A change of time zone can leave a check-in on a future date, and it must stay editable.

@@ -11,6 +11,7 @@ import { WeekCalendar } from "../common/calendar/WeekCalendar";
 import { ChipTabs } from "../common/controls/ChipTabs";
 import { AppText } from "../common/display/AppText";
 import { Card } from "../common/layout/Card";
+import { DeferredContent } from "../common/layout/DeferredContent";
 import { ScrollRefContext } from "../common/layout/EditorContent";
 import { SectionHeading } from "../common/layout/SectionHeading";
 import { RowGroup } from "../common/lists/RowGroup";
@@ -67,15 +68,17 @@ export function CheckInHistory({ selectedDate, onSelectDate }: CheckInHistoryPro
         </AppText>
       </Card>
       {checkIns.length > 0 && (
-        <RowGroup>
-          {checkIns.map((checkIn) => (
-            <CheckInRow
-              key={checkIn.id}
-              checkIn={checkIn}
-              onPress={() => handlePressDate(checkIn.date)}
-            />
-          ))}
-        </RowGroup>
+        <DeferredContent>
+          <RowGroup>
+            {checkIns.map((checkIn) => (
+              <CheckInRow
+                key={checkIn.id}
+                checkIn={checkIn}
+                onPress={() => handlePressDate(checkIn.date)}
+              />
+            ))}
+          </RowGroup>
+        </DeferredContent>
       )}
     </View>
   );

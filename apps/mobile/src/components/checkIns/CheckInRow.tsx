@@ -1,12 +1,13 @@
 import type { CheckIn } from "@ringlet/domain/checkIns/checkInSchema";
-import { useTranslation } from "react-i18next";
+import { i18n } from "@ringlet/i18n/i18n";
 import { Pressable, View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters";
 import { AppText } from "../common/display/AppText";
 import { MoodFace } from "../common/display/MoodFace";
 
+const t = i18n.getFixedT(null, "checkIns");
+
 export function CheckInRow({ checkIn, onPress }: { checkIn: CheckIn; onPress(): void }) {
-  const { t } = useTranslation("checkIns");
   const { formatDate } = useFormatters();
   const { date, mood, note } = checkIn;
 

@@ -3,14 +3,15 @@ import { MINUTE_MS, toLocalTime } from "@ringlet/domain/dates/localDate";
 import type { FocusSession } from "@ringlet/domain/focus/focusSessionSchema";
 import { getRecordedMs } from "@ringlet/domain/focus/focusTiming";
 import { describeDuration } from "@ringlet/i18n/describeDuration";
+import { i18n } from "@ringlet/i18n/i18n";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../hooks/useFormatters";
 import { SESSION_APPEARANCE } from "../common/focus/sessionAppearance";
 import { DatedRow } from "../common/lists/DatedRow";
 
+const t = i18n.getFixedT(null, "focus");
+
 export const SessionRow = memo(function SessionRow({ session }: { session: FocusSession }) {
-  const { t } = useTranslation("focus");
   const { formatTime } = useFormatters();
   const navigation = useNavigation();
   const duration = describeDuration(getRecordedMs(session) / MINUTE_MS);

@@ -30,7 +30,7 @@ export function IdeaListScreen({ title, hero, ideas, preferredKind }: IdeaListSc
     <Screen header={<StackHeader title={title} />}>
       <GroupedList
         header={hero}
-        initialCellCount={11}
+        initialCellCount={10}
         sections={sections}
         getRowKey={(idea) => idea.id}
         renderRow={(idea) => <IdeaRow idea={idea} />}

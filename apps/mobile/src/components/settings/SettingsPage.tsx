@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { LookPicker } from "../common/controls/LookPicker";
 import { AppText } from "../common/display/AppText";
+import { DeferredContent } from "../common/layout/DeferredContent";
 import { Screen } from "../common/layout/Screen";
 import { ScrollContent } from "../common/layout/ScrollContent";
 import { SectionHeading } from "../common/layout/SectionHeading";
@@ -32,11 +33,13 @@ export function SettingsPage() {
           <BackupRow />
           <PrivacyRow />
         </RowGroup>
-        <HelpGroup />
-        <DeleteAllDataButton />
-        <AppText variant="caption" tone="textSecondary" className="mt-3 text-center">
-          {t("about")}
-        </AppText>
+        <DeferredContent>
+          <HelpGroup />
+          <DeleteAllDataButton />
+          <AppText variant="caption" tone="textSecondary" className="mt-3 text-center">
+            {t("about")}
+          </AppText>
+        </DeferredContent>
       </ScrollContent>
     </Screen>
   );

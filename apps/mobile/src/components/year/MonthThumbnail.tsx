@@ -1,8 +1,8 @@
 import { getMonthKey, type MonthKey } from "@ringlet/domain/dates/localDate";
 import { HEAT_LEVELS } from "@ringlet/domain/year/heatMap";
 import type { MonthSummary } from "@ringlet/domain/year/periodSummary";
+import { i18n } from "@ringlet/i18n/i18n";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useToday } from "../../hooks/storeHooks";
@@ -12,13 +12,14 @@ import { useHeatColors } from "../common/calendar/useHeatColors";
 import { AppText } from "../common/display/AppText";
 import { createThumbnailPaths, THUMBNAIL_SIZE } from "./thumbnailPaths";
 
+const t = i18n.getFixedT(null, "year");
+
 type MonthThumbnailProps = { summary: MonthSummary; onOpen(month: MonthKey): void };
 
 export const MonthThumbnail = memo(function MonthThumbnail({
   summary,
   onOpen,
 }: MonthThumbnailProps) {
-  const { t } = useTranslation("year");
   const { formatDate } = useFormatters();
   const currentMonth = getMonthKey(useToday());
   const widthClassName = useIsLargeText() ? "w-1/3" : "w-1/4";

@@ -1,12 +1,14 @@
+import { i18n } from "@ringlet/i18n/i18n";
 import { selectItemsByIdeaId } from "@ringlet/store/ideas/addedIdeas";
 import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
-import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../hooks/storeHooks";
 import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { ChoiceChip } from "../controls/ChoiceChip";
 import { IconButton } from "../controls/IconButton";
 import { ListRow, type RowContentProps } from "../lists/ListRow";
+
+const t = i18n.getFixedT(null, "ideas");
 
 type IdeaListRowProps = RowContentProps & {
   ideaId: string;
@@ -17,7 +19,6 @@ type IdeaListRowProps = RowContentProps & {
 
 /** A row with a plus button. Once an item was created from `ideaId`, it opens that item instead. */
 export function IdeaListRow({ ideaId, onPress, onAdd, onOpenItem, ...content }: IdeaListRowProps) {
-  const { t } = useTranslation("ideas");
   const isLargeText = useIsLargeText();
   const addedItem = useAppSelector((state) => selectItemsByIdeaId(state)[ideaId]);
   const name = content.title;

@@ -8,7 +8,6 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { useTheme } from "../../../theme/ThemeScope";
 import { AppText } from "../display/AppText";
 
-// Shared by the cells of a month, because each `useTranslation` call copies the i18n instance.
 const t = i18n.getFixedT(null, "items");
 const PAST_DAY_ACTIONS = [{ name: "markMissed", label: t("history.markMissed") }];
 

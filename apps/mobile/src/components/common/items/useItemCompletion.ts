@@ -5,6 +5,7 @@ import {
   getItemName,
   getRequiredCount,
 } from "@ringlet/domain/items/itemSchema";
+import { i18n } from "@ringlet/i18n/i18n";
 import { truncateName } from "@ringlet/i18n/truncateName";
 import { selectCompletions } from "@ringlet/store/completions/completionSelectors";
 import {
@@ -14,14 +15,14 @@ import {
   replaceCompletion,
 } from "@ringlet/store/completions/completionThunks";
 import { startTransition } from "react";
-import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppStore } from "../../../hooks/storeHooks";
 import { useCompletionHaptic } from "../../../hooks/useCompletionHaptic";
 import { useShowSnackbar } from "../overlays/SnackbarProvider";
 
+const t = i18n.getFixedT(null, "items");
+
 /** Changes an item's count, with the haptic effect and the Undo snackbar. */
 export function useItemCompletion() {
-  const { t } = useTranslation("items");
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const showSnackbar = useShowSnackbar();

@@ -1,12 +1,14 @@
+import { i18n } from "@ringlet/i18n/i18n";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Equal from "lucide-react-native/icons/equal";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Sortable from "react-native-sortables";
 import { IconButton } from "../controls/IconButton";
 import { Icon } from "../display/Icon";
 import { Card } from "../layout/Card";
+
+const t = i18n.getFixedT(null, "common");
 
 type SortableRowProps<Row> = {
   row: Row;
@@ -28,8 +30,6 @@ function BaseSortableRow<Row>({
   renderRow,
   onMove,
 }: SortableRowProps<Row>) {
-  const { t } = useTranslation();
-
   function moveRow(offset: number) {
     const toIndex = index + offset;
     if (toIndex >= 0 && toIndex < rowCount) onMove(index, toIndex);

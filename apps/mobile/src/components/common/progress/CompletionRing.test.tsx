@@ -1,21 +1,17 @@
-import { i18n } from "@ringlet/i18n/i18n";
 import { flushPendingWork } from "@ringlet/test/interactions";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { I18nextProvider } from "react-i18next";
 import { CompletionRing } from "./CompletionRing";
 
 function renderRing(requiredCount: number) {
   const onPress = jest.fn();
   render(
-    <I18nextProvider i18n={i18n}>
-      <CompletionRing
-        name="Read"
-        hue="blue"
-        count={0}
-        requiredCount={requiredCount}
-        onPress={onPress}
-      />
-    </I18nextProvider>,
+    <CompletionRing
+      name="Read"
+      hue="blue"
+      count={0}
+      requiredCount={requiredCount}
+      onPress={onPress}
+    />,
   );
   return onPress;
 }

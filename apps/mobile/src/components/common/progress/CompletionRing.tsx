@@ -1,11 +1,13 @@
 import type { Hue } from "@ringlet/domain/appearance/appearanceSchema";
+import { i18n } from "@ringlet/i18n/i18n";
 import { startTransition, useOptimistic, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 import { useTheme } from "../../../theme/ThemeScope";
 import { AppText } from "../display/AppText";
 import { DoneMark } from "./DoneMark";
 import { ProgressRing } from "./ProgressRing";
+
+const t = i18n.getFixedT(null, "common");
 
 const RING_SIZE = 44;
 const MARK_SIZE = 42;
@@ -28,7 +30,6 @@ export function CompletionRing({
   onPress,
   onUndo,
 }: CompletionRingProps) {
-  const { t } = useTranslation();
   const { hues, ringStrokeWidth } = useTheme();
   const [wasPressed, setWasPressed] = useState(false);
   const [count, setOptimisticCount] = useOptimistic(storedCount);
